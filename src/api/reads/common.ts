@@ -1,0 +1,17 @@
+import type { Attempt } from '../../domain/model/attempt';
+import type { Batch } from '../../domain/model/batch';
+import type { QuestionSet } from '../../domain/model/task';
+import type { User } from '../../domain/model/user';
+import { documentRead } from './read';
+
+export const commonReads = {
+  user: (uid: string) => documentRead<User>({ path: `users/${uid}` }),
+
+  batch: (batchId: string) =>
+    documentRead<Batch>({ path: `batches/${batchId}`, batchId, store: 'first' }),
+
+  questionSet: (taskId: string) =>
+    documentRead<QuestionSet>({ path: `assignments/${taskId}/questions/set` }),
+
+  attempt: (attemptId: string) => documentRead<Attempt>({ path: `attempts/${attemptId}` }),
+};

@@ -1,0 +1,35 @@
+import type { DayKey, Millis, MonthKey, WeekKey, Zone } from './model/time';
+
+export const SECOND = 1000;
+export const MINUTE = 60 * SECOND;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+const keyOfUtc = (at: Millis): DayKey => new Date(at).toISOString().slice(0, 10);
+const utcMidnight = (day: DayKey): Millis => Date.parse(`${day}T00:00:00Z`);
+
+export function dayOf(at: Millis, zone: Zone): DayKey {
+  const offset = zone.offsets.findLast(({ from }) => from <= at) ?? zone.offsets[0];
+  return keyOfUtc(at + (offset?.minutes ?? 0) * MINUTE);
+}
+
+export function addDays(day: DayKey, days: number): DayKey {
+  return keyOfUtc(utcMidnight(day) + days * DAY);
+}
+
+export function daysBetween(from: DayKey, to: DayKey): number {
+  return (utcMidnight(to) - utcMidnight(from)) / DAY;
+}
+
+/** Monday is 0. */
+export function weekdayOf(day: DayKey): number {
+  return (new Date(utcMidnight(day)).getUTCDay() + 6) % 7;
+}
+
+export function weekOf(day: DayKey): WeekKey {
+  return addDays(day, -weekdayOf(day));
+}
+
+export function monthOf(day: DayKey): MonthKey {
+  return day.slice(0, 7);
+}

@@ -1,0 +1,20 @@
+/** Every stated limit, for the forms and the server alike. */
+export const limits = {
+  digits: { min: 1, max: 6 },
+  rows: { min: 2, max: 15 },
+  questionCount: { min: 5, max: 100 },
+  questionsInPaper: 200,
+  sectionsInPaper: 10,
+  timeLimitSec: { min: 30, max: 3600 },
+  msPerNumber: { min: 100, max: 15_000 },
+  level: { min: 1, max: 10 },
+  nameLength: 60,
+  titleLength: 120,
+  passwordLength: { min: 6, max: 128 },
+  joinCodeLength: 6,
+  studentsInBatch: 500,
+  activeBatchesPerTeacher: 100,
+  batchesPerStudent: 20,
+  batchesPerTask: 30,
+  rosterFileBytes: 1024 * 1024,
+} as const;

@@ -1,0 +1,24 @@
+import type { FormulaId } from './question';
+import type { Millis, Zone } from './time';
+
+/** `batches/{b}` */
+export interface Batch {
+  id: string;
+  teacherId: string;
+  name: string;
+  level: number;
+  /** The formulas taught so far, in the order ticked. At first, the level's default. */
+  taught: FormulaId[];
+  zone: Zone;
+  /** The most free-practice points that a student can bring to the board in a day. */
+  freePracticeCap: number | null;
+  studentCount: number;
+  archived: boolean;
+  createdAt: Millis;
+}
+
+/** `batches/{b}/private/code`. An archived batch has none. */
+export interface JoinCode {
+  code: string;
+  expiresAt: Millis;
+}
