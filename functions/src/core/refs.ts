@@ -1,0 +1,84 @@
+import type {
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  FirestoreDataConverter,
+  PartialWithFieldValue,
+  Query,
+  QueryDocumentSnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
+
+import type { Attempt, TaskResult } from '../../../src/domain/model/attempt';
+import type { Batch, JoinCode } from '../../../src/domain/model/batch';
+import type { Enrollment, StudentMonth } from '../../../src/domain/model/rollup';
+import type { Best, CarriedBoard, PointEvent } from '../../../src/domain/model/score';
+import type {
+  CalendarMonth,
+  Draft,
+  QuestionSet,
+  Series,
+  Task,
+} from '../../../src/domain/model/task';
+import type { Millis, MonthKey } from '../../../src/domain/model/time';
+import type { User } from '../../../src/domain/model/user';
+
+function holding<T extends DocumentData>(): FirestoreDataConverter<T> {
+  return {
+    toFirestore: (data: PartialWithFieldValue<T>) => data,
+    fromFirestore: (snapshot: QueryDocumentSnapshot<T>) => snapshot.data(),
+  };
+}
+
+/** Every path in the database, with the type that it holds. */
+export function refs(db: Firestore) {
+  const collection = <T extends DocumentData>(path: string) =>
+    db.collection(path).withConverter(holding<T>());
+
+  const collections = {
+    users: () => collection<User & { deleting?: true }>('users'),
+    bests: (uid: string) => collection<Best>(`users/${uid}/bests`),
+    batches: () => collection<Batch>('batches'),
+    enrollments: (batchId: string) => collection<Enrollment>(`batches/${batchId}/enrollments`),
+    months: (batchId: string) => collection<StudentMonth>(`batches/${batchId}/months`),
+    pointEvents: (batchId: string) => collection<PointEvent>(`batches/${batchId}/pointEvents`),
+    calendar: (batchId: string) => collection<CalendarMonth>(`batches/${batchId}/calendar`),
+    allSeries: () => collection<Series>('series'),
+    /** Drafts share this collection, so check the `status` of a task named by a device. */
+    tasks: () => collection<Task>('assignments'),
+    drafts: () => collection<Draft>('assignments'),
+    results: (taskId: string) => collection<TaskResult>(`assignments/${taskId}/results`),
+    allResults: () => db.collectionGroup('results').withConverter(holding<TaskResult>()),
+    attempts: () => collection<Attempt>('attempts'),
+    joinCodes: () => collection<{ batchId: string; expiresAt: Millis; salt: string }>('joinCodes'),
+    usernames: () => collection<{ studentId: string }>('usernames'),
+    wrongGuesses: () => collection<{ codes: string[]; expiresAt: Millis }>('wrongGuesses'),
+    deletions: () => collection<{ startedAt: Millis }>('deletions'),
+  };
+
+  return {
+    ...collections,
+    user: (uid: string) => collections.users().doc(uid),
+    batch: (batchId: string) => collections.batches().doc(batchId),
+    batchCode: (batchId: string) => collection<JoinCode>(`batches/${batchId}/private`).doc('code'),
+    board: (batchId: string) => collection<CarriedBoard>(`batches/${batchId}/board`).doc('carried'),
+    enrollment: (batchId: string, uid: string) => collections.enrollments(batchId).doc(uid),
+    month: (batchId: string, uid: string, month: MonthKey) =>
+      collections.months(batchId).doc(`${uid}_${month}`),
+    series: (seriesId: string) => collections.allSeries().doc(seriesId),
+    task: (taskId: string) => collections.tasks().doc(taskId),
+    questionSet: (taskId: string) =>
+      collection<QuestionSet>(`assignments/${taskId}/questions`).doc('set'),
+    result: (taskId: string, uid: string) => collections.results(taskId).doc(uid),
+    attempt: (attemptId: string) => collections.attempts().doc(attemptId),
+  };
+}
+
+/** A document's data, locked until the end of `tx` if one is given. */
+export async function read<T>(ref: DocumentReference<T>, tx?: Transaction): Promise<T | undefined> {
+  return (await (tx ? tx.get(ref) : ref.get())).data();
+}
+
+export async function readAll<T>(query: Query<T>, tx?: Transaction): Promise<T[]> {
+  return (await (tx ? tx.get(query) : query.get())).docs.map((doc) => doc.data());
+}
