@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Batch } from '../../../src/domain/model/batch';
 import type { Student, Teacher, User } from '../../../src/domain/model/user';
 import type { CallContext } from './context';
-import { read, refs } from './refs';
+import { read, refs, type StoredUser } from './refs';
 import { Refused } from './refused';
 
 export function requireUid({ caller }: CallContext): string {
@@ -12,11 +12,26 @@ export function requireUid({ caller }: CallContext): string {
 }
 
 /** A token outlives a password reset or a deletion by an hour, so the user's document decides. */
-export async function requireUser(context: CallContext, tx?: Transaction): Promise<User> {
-  const user = await read(refs(context.db).user(requireUid(context)), tx);
-  if (!user || context.caller.authTime < user.validAfter) throw new Refused('signed-out');
+export function asSignedIn({ caller }: CallContext, user: StoredUser | undefined): StoredUser {
+  if (!user || caller.authTime < user.validAfter) throw new Refused('signed-out');
+  return user;
+}
+
+function asUser(context: CallContext, stored: StoredUser | undefined): User {
+  const user = asSignedIn(context, stored);
   if (user.deleting) throw new Refused('being-deleted');
   return user;
+}
+
+/** For a handler that has read the caller's document already. */
+export function asStudent(context: CallContext, stored: StoredUser | undefined): Student {
+  const user = asUser(context, stored);
+  if (user.role !== 'student') throw new Refused('not-allowed');
+  return user;
+}
+
+export async function requireUser(context: CallContext, tx?: Transaction): Promise<User> {
+  return asUser(context, await read(refs(context.db).user(requireUid(context)), tx));
 }
 
 export async function requireTeacher(context: CallContext, tx?: Transaction): Promise<Teacher> {
@@ -26,9 +41,7 @@ export async function requireTeacher(context: CallContext, tx?: Transaction): Pr
 }
 
 export async function requireStudent(context: CallContext, tx?: Transaction): Promise<Student> {
-  const user = await requireUser(context, tx);
-  if (user.role !== 'student') throw new Refused('not-allowed');
-  return user;
+  return asStudent(context, await requireUser(context, tx));
 }
 
 /**

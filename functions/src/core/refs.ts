@@ -23,6 +23,8 @@ import type {
 import type { Millis, MonthKey } from '../../../src/domain/model/time';
 import type { User } from '../../../src/domain/model/user';
 
+export type StoredUser = User & { deleting?: true };
+
 function holding<T extends DocumentData>(): FirestoreDataConverter<T> {
   return {
     toFirestore: (data: PartialWithFieldValue<T>) => data,
@@ -36,7 +38,7 @@ export function refs(db: Firestore) {
     db.collection(path).withConverter(holding<T>());
 
   const collections = {
-    users: () => collection<User & { deleting?: true }>('users'),
+    users: () => collection<StoredUser>('users'),
     bests: (uid: string) => collection<Best>(`users/${uid}/bests`),
     batches: () => collection<Batch>('batches'),
     enrollments: (batchId: string) => collection<Enrollment>(`batches/${batchId}/enrollments`),
