@@ -25,7 +25,9 @@ export const attemptRequests = {
         ),
       }),
     ]),
-    answers: perQuestion(z.object({ given: z.int().min(0).nullable(), ms: millis })),
+    answers: perQuestion(
+      z.object({ given: z.int().min(0).nullable(), ms: millis, cutOff: z.boolean().optional() }),
+    ),
     /** These three are by the device's clock. `sentAt` reveals that clock's error. */
     startedAt: millis,
     finishedAt: millis,

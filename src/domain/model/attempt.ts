@@ -1,5 +1,5 @@
 import type { DrillPlan, Question } from './question';
-import type { Award } from './score';
+import type { Award, Score } from './score';
 import type { TaskKind } from './task';
 import type { DayKey, Millis } from './time';
 
@@ -7,6 +7,8 @@ export interface Answer {
   given: number | null;
   /** Time spent on the question; 0 if it was never shown. */
   ms: number;
+  /** Set on the question that was on screen when time ran out, which was not skipped. */
+  cutOff?: boolean;
 }
 
 export type UploadedOrigin =
@@ -68,9 +70,7 @@ export interface AttemptLine {
   late: boolean;
 }
 
-export interface SectionScore {
-  correct: number;
-  total: number;
+export interface SectionScore extends Score {
   reached: number;
   ms: number;
 }
@@ -84,6 +84,8 @@ export interface TaskResult {
   attempts: number;
   /** No attempt was finished by the due date. */
   late: boolean;
+  /** The improvement bonus, which a task pays once, has been paid. */
+  improved: boolean;
   best: {
     attemptId: string;
     finishedAt: Millis;

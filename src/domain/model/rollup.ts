@@ -1,7 +1,15 @@
 import type { AttemptLine } from './attempt';
 import type { Operation } from './question';
-import type { Badges } from './score';
+import type { Badges, Score } from './score';
 import type { DayKey, Millis, MonthKey } from './time';
+
+export type OperationScores = Partial<Record<Operation, Score>>;
+
+/** Active days in a row. It has ended if `lastDay` is before yesterday. */
+export interface Run {
+  length: number;
+  lastDay: DayKey;
+}
 
 /** A student's work as one batch's teacher may see it. */
 export interface Activity {
@@ -9,10 +17,12 @@ export interface Activity {
   attempts: number;
   /** The last 10 attempts, oldest first. */
   recent: AttemptLine[];
-  byOperation: Partial<Record<Operation, { correct: number; total: number }>>;
-  /** The latest run of active days. It has ended if `lastDay` is before yesterday. */
-  streak: { length: number; lastDay: DayKey } | null;
+  byOperation: OperationScores;
+  /** The latest run of active days. */
+  streak: Run | null;
   badges: Badges;
+  /** Free-practice points that reached the board on the latest days, which the cap counts. */
+  freePoints: Record<DayKey, number>;
 }
 
 export const noActivity: Activity = {
@@ -22,6 +32,7 @@ export const noActivity: Activity = {
   byOperation: {},
   streak: null,
   badges: {},
+  freePoints: {},
 };
 
 /** `batches/{b}/enrollments/{uid}`: a row of the roster. */
@@ -35,12 +46,12 @@ export interface Enrollment {
   activity: Activity;
 }
 
-/** `batches/{b}/months/{uid}_{month}` */
+/** `batches/{b}/months/{uid}_{month}`. Each part is absent until it has something in it. */
 export interface StudentMonth {
   studentId: string;
   month: MonthKey;
   /** Attempts finished in this month, in no set order. */
-  lines: AttemptLine[];
+  lines?: AttemptLine[];
   /** Best scores on the tasks that fall due in this month, whenever they were done, by task id. */
-  done: Record<string, { correct: number; total: number; late: boolean }>;
+  done?: Record<string, Score & { late: boolean }>;
 }

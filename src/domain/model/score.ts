@@ -6,6 +6,18 @@ export type BadgeCode = (typeof badgeCodes)[number];
 /** When each badge was earned. */
 export type Badges = Partial<Record<BadgeCode, Millis>>;
 
+/** `users/{uid}/badges/{code}` */
+export interface Badge {
+  studentId: string;
+  code: BadgeCode;
+  earnedAt: Millis;
+}
+
+export interface Score {
+  correct: number;
+  total: number;
+}
+
 export type PointReason = 'correct' | 'completion' | 'improvement' | 'streak';
 
 /** What one attempt earned. */
@@ -17,9 +29,7 @@ export interface Award {
 
 /** `users/{uid}/bests/{settingsKey}` */
 export interface Best {
-  /** From 0 to 1. */
-  accuracy: number;
-  /** The most correct answers, which is what a sprint competes on. */
+  /** The same settings have the same question count, so the most correct is the most accurate. */
   correct: number;
 }
 
@@ -42,20 +52,20 @@ export interface PointEvent {
   createdAt: CommitTime;
 }
 
-export interface Tally {
+export interface Tally extends Score {
   points: number;
-  correct: number;
-  total: number;
 }
 
-export interface BoardEntry {
-  name: string;
+export interface BoardTotals {
   allTime: Tally;
   weeks: Record<WeekKey, Tally>;
 }
 
-/** `batches/{b}/board/carried`: totals up to `through`. Only students listed here are ranked. */
+/** `batches/{b}/board/carried` */
 export interface CarriedBoard {
   through: CommitTime;
-  students: Record<string, BoardEntry>;
+  /** The students who are ranked, by id. */
+  names: Record<string, string>;
+  /** Sums of the events up to `through`. A removed student's stay, in case of a return. */
+  totals: Record<string, BoardTotals>;
 }

@@ -56,6 +56,8 @@ export interface Student extends Person {
   /** The zone of the batch joined last, which the streak follows. */
   zone: Zone;
   progress: Progress;
+  /** Set once the account's deletion has begun, so that no upload lands behind it. */
+  deleting?: true;
 }
 
 /** `users/{uid}` */
