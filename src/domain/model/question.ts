@@ -29,6 +29,8 @@ export interface QuestionSettings {
   rows: number;
   questionCount: number;
   lesson?: Lesson;
+  /** Exams fix the quotient's length at `digits − secondDigits`: 456 ÷ 8, but never 856 ÷ 8. */
+  shortQuotient?: boolean;
 }
 
 /** A column's operands are signed and sum to its answer. Products and divisions have two. */
@@ -39,6 +41,9 @@ export interface Question {
   operator: Operation;
   answer: number;
 }
+
+/** A question as it is asked, without its place in a set or its answer. */
+export type Sum = Pick<Question, 'operator' | 'operands'>;
 
 export type Presentation =
   | { style: 'written' }
