@@ -1,0 +1,28 @@
+import path from 'node:path';
+
+import { loopback, portsFrom, projectId, type Ports } from '../ports';
+import { Problem } from './problem';
+
+export const root = path.resolve(__dirname, '../..');
+
+const defaultBases = { dev: 4700, test: 4800 };
+
+export function portsFor(use: keyof typeof defaultBases): Ports {
+  const setting = process.env.SUMBEAM_PORT;
+  const base = setting ? Number(setting) : defaultBases[use];
+  if (!Number.isInteger(base) || base < 1024 || base > 65_000) {
+    throw new Problem(`SUMBEAM_PORT must be a number from 1024 to 65000, not "${setting}".`);
+  }
+  return portsFrom(base);
+}
+
+/** Sends the Admin SDK, in this process and in those it starts, to the emulators. */
+export function pointAtEmulators(ports: Ports): void {
+  Object.assign(process.env, {
+    GCLOUD_PROJECT: projectId,
+    FIREBASE_AUTH_EMULATOR_HOST: `${loopback}:${ports.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${loopback}:${ports.firestore}`,
+    // Otherwise the SDK looks for Google Cloud's credentials on the network.
+    METADATA_SERVER_DETECTION: 'none',
+  });
+}

@@ -1,0 +1,5 @@
+import { buildSync } from 'esbuild';
+
+import { bundleOptions } from './bundle';
+
+buildSync(bundleOptions(__dirname));
