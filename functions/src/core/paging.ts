@@ -20,6 +20,15 @@ export async function visitAll<T>(
   }
 }
 
+/** Maps a list a page at a time, which keeps a long one within Auth's rate limits. */
+export async function inPages<T, R>(items: T[], map: (item: T) => Promise<R>): Promise<R[]> {
+  const results: R[] = [];
+  for (let from = 0; from < items.length; from += PAGE_SIZE) {
+    results.push(...(await finishAll(items.slice(from, from + PAGE_SIZE).map(map))));
+  }
+  return results;
+}
+
 /** Like `Promise.all`, but nothing is still running when it throws. */
 export async function finishAll<T>(jobs: Promise<T>[]): Promise<T[]> {
   throwAny(failuresOf(await Promise.allSettled(jobs)));
@@ -32,7 +41,7 @@ function failuresOf(results: PromiseSettledResult<unknown>[]): unknown[] {
     .map(({ reason }): unknown => reason);
 }
 
-function throwAny(failures: unknown[]): void {
+export function throwAny(failures: unknown[]): void {
   if (failures.length === 1) throw failures[0];
   if (failures.length > 1) throw new AggregateError(failures, failures.map(String).join('\n'));
 }

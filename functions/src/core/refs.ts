@@ -53,7 +53,7 @@ export function refs(db: Firestore) {
     allResults: () => db.collectionGroup('results').withConverter(holding<TaskResult>()),
     attempts: () => collection<Attempt>('attempts'),
     joinCodes: () => collection<{ batchId: string; expiresAt: Millis; salt: string }>('joinCodes'),
-    usernames: () => collection<{ studentId: string }>('usernames'),
+    usernames: () => collection<{ studentId: string; pendingSince: Millis | null }>('usernames'),
     wrongGuesses: () => collection<{ codes: string[]; expiresAt: Millis }>('wrongGuesses'),
     deletions: () => collection<{ startedAt: Millis }>('deletions'),
   };
@@ -79,6 +79,12 @@ export function refs(db: Firestore) {
 /** A document's data, locked until the end of `tx` if one is given. */
 export async function read<T>(ref: DocumentReference<T>, tx?: Transaction): Promise<T | undefined> {
   return (await (tx ? tx.get(ref) : ref.get())).data();
+}
+
+/** Those of the documents that exist, in order and in one round trip. */
+export async function readEach<T>(tx: Transaction, wanted: DocumentReference<T>[]): Promise<T[]> {
+  const snapshots = wanted.length > 0 ? await tx.getAll(...wanted) : [];
+  return snapshots.map((doc) => doc.data()).filter((data) => data !== undefined);
 }
 
 export async function readAll<T>(query: Query<T>, tx?: Transaction): Promise<T[]> {

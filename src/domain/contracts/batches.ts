@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { limits } from '../limits';
 import type { JoinCode } from '../model/batch';
-import { formulas, id, name, password, within } from './fields';
+import { formulas, id, name, newId, password, within } from './fields';
 
 const level = within(limits.level);
 const timeZone = z.string().min(1).max(64);
@@ -10,7 +10,7 @@ const student = z.object({ batchId: id, studentId: id });
 
 export const batchRequests = {
   /** The device picks `batchId`, so that a retry makes one batch. */
-  createBatch: z.object({ batchId: id, name, level, timeZone }),
+  createBatch: z.object({ batchId: newId, name, level, timeZone }),
   updateBatch: z.object({
     batchId: id,
     name: name.optional(),

@@ -15,6 +15,8 @@ export function obeying<T>(problemOf: (value: T) => string | null) {
 }
 
 export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,99}$/);
+/** An id that a device picks. Those made by the server have an underscore, so none can be taken. */
+export const newId = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,63}$/);
 export const millis = z.int().min(0).max(Date.UTC(2200, 0));
 export const text = z.string().max(1000).transform(tidyText);
 export const name = text.superRefine(obeying(nameProblem));

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import { difficulties, formulaIds } from '../model/question';
 import { repeats, taskKinds, type TaskForm } from '../model/task';
-import { id, millis, plan, text } from './fields';
+import { id, millis, newId, plan, text } from './fields';
 
 const form = z.object({
   title: text,
@@ -20,9 +20,14 @@ const form = z.object({
   reteach: z.enum(formulaIds).nullable(),
 }) satisfies z.ZodType<TaskForm>;
 
+function withoutUnusedPlans(filled: TaskForm): TaskForm {
+  const used = Object.entries(filled.batchPlans).filter(([key]) => filled.batchIds.includes(key));
+  return { ...filled, batchPlans: Object.fromEntries(used) };
+}
+
 export const taskRequests = {
   /** The device picks `seriesId`, so that a retry publishes once. A draft of that id is removed. */
-  publishTask: z.object({ seriesId: id, form }),
+  publishTask: z.object({ seriesId: newId, form: form.transform(withoutUnusedPlans) }),
   /** Closes one task of the series, or without `taskId` all of it. */
   closeTask: z.object({ seriesId: id, taskId: id.optional() }),
 };

@@ -37,6 +37,18 @@ export interface Draft {
   updatedAt: Millis;
 }
 
+/**
+ * One batch's place in a series. The first task's dates are kept as its wall clock showed them, so
+ * that repeats hold their local time through clock changes and a change of time zone.
+ */
+export interface Timetable {
+  batchId: string;
+  opensWall: Millis;
+  dueWall: Millis;
+  /** The first occurrence not made yet. */
+  next: number;
+}
+
 /** `series/{id}`: one for each press of Publish, and one row of the Assignments list. */
 export interface Series {
   id: string;
@@ -46,6 +58,8 @@ export interface Series {
   createdAt: Millis;
   /** When the schedule must next make a repeat; null once there are no more. */
   nextRunAt: Millis | null;
+  /** One for each batch that has repeats still to be made. */
+  timetables: Timetable[];
 }
 
 /** `assignments/{id}`: one repeat of a series, for the batches that share a plan and dates. */
