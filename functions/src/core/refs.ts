@@ -12,7 +12,13 @@ import type {
 import type { Attempt, TaskResult } from '../../../src/domain/model/attempt';
 import type { Batch, JoinCode } from '../../../src/domain/model/batch';
 import type { Enrollment, StudentMonth } from '../../../src/domain/model/rollup';
-import type { Best, CarriedBoard, PointEvent } from '../../../src/domain/model/score';
+import type {
+  Badge,
+  Best,
+  CarriedBoard,
+  CommitTime,
+  PointEvent,
+} from '../../../src/domain/model/score';
 import type {
   CalendarMonth,
   Draft,
@@ -40,10 +46,13 @@ export function refs(db: Firestore) {
   const collections = {
     users: () => collection<StoredUser>('users'),
     bests: (uid: string) => collection<Best>(`users/${uid}/bests`),
+    badges: (uid: string) => collection<Badge>(`users/${uid}/badges`),
+    moves: () => collection<{ studentId: string; fromBatchId: string }>('moves'),
     batches: () => collection<Batch>('batches'),
     enrollments: (batchId: string) => collection<Enrollment>(`batches/${batchId}/enrollments`),
     months: (batchId: string) => collection<StudentMonth>(`batches/${batchId}/months`),
     pointEvents: (batchId: string) => collection<PointEvent>(`batches/${batchId}/pointEvents`),
+    allPointEvents: () => db.collectionGroup('pointEvents').withConverter(holding<PointEvent>()),
     calendar: (batchId: string) => collection<CalendarMonth>(`batches/${batchId}/calendar`),
     allSeries: () => collection<Series>('series'),
     /** Drafts share this collection, so check the `status` of a task named by a device. */
@@ -64,6 +73,7 @@ export function refs(db: Firestore) {
     batch: (batchId: string) => collections.batches().doc(batchId),
     batchCode: (batchId: string) => collection<JoinCode>(`batches/${batchId}/private`).doc('code'),
     board: (batchId: string) => collection<CarriedBoard>(`batches/${batchId}/board`).doc('carried'),
+    boardsCarried: () => collection<{ through: CommitTime }>('schedule').doc('boards'),
     enrollment: (batchId: string, uid: string) => collections.enrollments(batchId).doc(uid),
     month: (batchId: string, uid: string, month: MonthKey) =>
       collections.months(batchId).doc(`${uid}_${month}`),

@@ -3,10 +3,13 @@ import { z } from 'zod';
 import { limits } from '../limits';
 import type { Attempt } from '../model/attempt';
 import { operations } from '../model/question';
-import { id, millis, plan } from './fields';
+import { id, plan } from './fields';
 
 const perQuestion = <T extends z.ZodType>(item: T) =>
   z.array(item).min(1).max(limits.questionsInPaper);
+
+/** Any reading of a device's clock is taken, and bounded later: a refusal would lose the work. */
+const clockReading = z.number().transform(Math.round);
 
 export const attemptRequests = {
   submitAttempt: z.object({
@@ -26,13 +29,17 @@ export const attemptRequests = {
       }),
     ]),
     answers: perQuestion(
-      z.object({ given: z.int().min(0).nullable(), ms: millis, cutOff: z.boolean().optional() }),
+      z.object({
+        given: z.int().min(0).nullable(),
+        ms: clockReading,
+        cutOff: z.boolean().nullish(),
+      }),
     ),
     /** These three are by the device's clock. `sentAt` reveals that clock's error. */
-    startedAt: millis,
-    finishedAt: millis,
-    sentAt: millis,
-    lastServerTime: millis,
+    startedAt: clockReading,
+    finishedAt: clockReading,
+    sentAt: clockReading,
+    lastServerTime: clockReading,
   }),
 };
 

@@ -4,7 +4,9 @@ import type { Answer, SectionScore, Work } from '../model/attempt';
 import type { DrillPlan, Operation, Question, QuestionSettings } from '../model/question';
 import type { OperationScores } from '../model/rollup';
 import type { Score } from '../model/score';
-import { accuracyOf, addScores, sumOf } from './sums';
+import { sumOf } from '../questions/numbers';
+import { sectionSpans } from '../questions/sections';
+import { accuracyOf, addScores } from './sums';
 
 export type Verdict = 'correct' | 'wrong' | 'skipped' | 'unreached';
 
@@ -62,20 +64,19 @@ function markSections({ plan, questions, answers }: Sheet) {
     const answer = answers[position] ?? { given: null, ms: 0 };
     return { question, answer, verdict: verdictOf(question, answer) };
   });
-  let end = 0;
-  const sections = plan.sections.map((settings) => {
-    end += settings.questionCount;
-    return { settings, marked: all.slice(end - settings.questionCount, end) };
-  });
+  const sections = sectionSpans(plan.sections).map(({ settings, start, end }) => ({
+    settings,
+    marked: all.slice(start, end),
+  }));
   return { all, sections };
 }
 
 function scoreSection(marked: Marked[]): SectionScore {
   return {
-    correct: sumOf(marked, (one) => scoreOf(one).correct),
+    correct: marked.filter(({ verdict }) => verdict === 'correct').length,
     total: marked.length,
     reached: marked.filter(isReached).length,
-    ms: sumOf(marked, ({ answer }) => answer.ms),
+    ms: sumOf(marked.map(({ answer }) => answer.ms)),
   };
 }
 
@@ -85,7 +86,7 @@ function isTooFast(answers: Answer[], durationMs: number): boolean {
   if (typed.length < FEWEST_TO_FLAG) return false;
   const fastest = ({ given }: Answer) => FASTEST_GLANCE_MS + String(given).length * FASTEST_KEY_MS;
   const rushed = typed.filter((answer) => answer.ms < fastest(answer));
-  return rushed.length * 2 > typed.length || durationMs < sumOf(typed, fastest);
+  return rushed.length * 2 > typed.length || durationMs < sumOf(typed.map(fastest));
 }
 
 /** Also bounds an untimed drill, so that one left open overnight spoils no average. */

@@ -1,3 +1,4 @@
+import { plural } from '../format';
 import type { Work } from '../model/attempt';
 import type { Award, PointReason } from '../model/score';
 import { markWork } from './marking';
@@ -32,7 +33,7 @@ export function explainAward(work: Work, award: Award): ExplainedPoints[] {
     detail,
   });
 
-  const answers = `${correct} right ${correct === 1 ? 'answer' : 'answers'}`;
+  const answers = plural(correct, 'right answer');
   const lines = [line('correct', answers, whyCorrectPays(work, correct, paid('correct')))];
   if (
     work.origin.mode === 'assigned' &&

@@ -1,14 +1,14 @@
 import { dayOf } from '../calendar';
 import type { AttemptLine, TaskResult, Work } from '../model/attempt';
-import type { Award, Best, PointReason } from '../model/score';
+import type { Award, Best } from '../model/score';
 import type { Zone } from '../model/time';
 import type { Progress } from '../model/user';
+import { sumOf } from '../questions/numbers';
 import { badgesDue } from './badges';
 import { markWork, type Marks } from './marking';
 import { withLine } from './rollups';
 import { settingsKey } from './settingsKey';
 import { streakBonuses, withActiveDay } from './streak';
-import { sumOf } from './sums';
 
 export const bonusPoints = { completion: 10, improvement: 5, streak: 20 } as const;
 
@@ -32,7 +32,8 @@ export interface Scored {
   after: Standing;
 }
 
-export const pointsOf = ({ lines }: Pick<Award, 'lines'>) => sumOf(lines, ({ amount }) => amount);
+export const pointsOf = ({ lines }: Pick<Award, 'lines'>) =>
+  sumOf(lines.map(({ amount }) => amount));
 
 function lineOf({ id, origin, finishedAt }: Work, marks: Marks, zone: Zone): AttemptLine {
   const { correct, total, reached, durationMs } = marks;

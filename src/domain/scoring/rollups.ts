@@ -1,6 +1,8 @@
 import type { AttemptLine } from '../model/attempt';
 import { operations } from '../model/question';
 import type { Activity, OperationScores } from '../model/rollup';
+import type { Progress } from '../model/user';
+import { latestRun } from './streak';
 import { addScores } from './sums';
 
 /** The latest `count` lines by finish time, oldest first, however late this one arrived. */
@@ -27,4 +29,11 @@ export function withAttempt(
     recent: withLine(activity.recent, line, ROSTER_ATTEMPTS),
     byOperation,
   };
+}
+
+export function milestonesOf({
+  activeDays,
+  badges,
+}: Progress): Pick<Activity, 'streak' | 'badges'> {
+  return { streak: latestRun(activeDays), badges };
 }

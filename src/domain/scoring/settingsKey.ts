@@ -1,21 +1,20 @@
 import type { Work } from '../model/attempt';
 import { formulaIds, operations, type QuestionSettings } from '../model/question';
-import { sumOf } from './sums';
+import { isColumn, sumOf } from '../questions/numbers';
 
 /** A short name for a subset, whatever its order. Stored keys rely on `all` only growing at its end. */
 function subsetKey<T>(all: readonly T[], chosen: readonly T[]): string {
-  return sumOf([...new Set(chosen)], (item) => 2 ** all.indexOf(item)).toString(36);
+  return sumOf([...new Set(chosen)].map((item) => 2 ** all.indexOf(item))).toString(36);
 }
 
 /** Leaves out what the chosen operations ignore, such as the rows of a product. */
 function sectionKey(section: QuestionSettings): string {
-  const paired = section.operations.map((one) => one === 'multiply' || one === 'divide');
-  const hasColumns = paired.includes(false);
+  const hasColumns = section.operations.some(isColumn);
   const lesson = hasColumns && section.lesson ? [section.lesson.taught, section.lesson.focus] : [];
   return [
     subsetKey(operations, section.operations),
     section.digits,
-    paired.includes(true) ? section.secondDigits : 0,
+    section.operations.every(isColumn) ? 0 : section.secondDigits,
     hasColumns ? section.rows : 0,
     section.questionCount,
     ...lesson.map((formulas) => subsetKey(formulaIds, formulas)),

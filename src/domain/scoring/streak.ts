@@ -1,7 +1,7 @@
 import { daysBetween } from '../calendar';
 import type { Run } from '../model/rollup';
 import type { DayKey } from '../model/time';
-import { sumOf } from './sums';
+import { sumOf } from '../questions/numbers';
 
 export const DAYS_FOR_BONUS = 7;
 
@@ -43,5 +43,5 @@ export function longestStreak(activeDays: DayKey[]): number {
  * bonus is paid once, in whatever order the days arrive and however their runs join.
  */
 export function streakBonuses(activeDays: DayKey[]): number {
-  return sumOf(runsOf(activeDays), ({ length }) => Math.floor(length / DAYS_FOR_BONUS));
+  return sumOf(runsOf(activeDays).map(({ length }) => Math.floor(length / DAYS_FOR_BONUS)));
 }

@@ -1,9 +1,5 @@
 import type { Score } from '../model/score';
 
-export function sumOf<T>(items: readonly T[], valueOf: (item: T) => number): number {
-  return items.reduce((sum, item) => sum + valueOf(item), 0);
-}
-
 export function addScores(sum: Score | undefined, { correct, total }: Score): Score {
   return { correct: (sum?.correct ?? 0) + correct, total: (sum?.total ?? 0) + total };
 }

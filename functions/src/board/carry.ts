@@ -1,0 +1,78 @@
+import { Timestamp, type Firestore } from 'firebase-admin/firestore';
+
+import { DAY, dayOf, MINUTE } from '../../../src/domain/calendar';
+import type { CarriedBoard } from '../../../src/domain/model/score';
+import type { Millis } from '../../../src/domain/model/time';
+import { addEvents, isAfter } from '../../../src/domain/scoring/board';
+import type { Context } from '../core/context';
+import { visitAll } from '../core/paging';
+import { read, readAll, refs } from '../core/refs';
+
+/**
+ * A server timestamp is taken when a write arrives, which is before it commits, so a young event may
+ * yet be joined by an older one. No transaction lives this long.
+ */
+const SETTLED_AFTER = 5 * MINUTE;
+
+/** This week and the last, in any time zone. */
+const WEEKS_KEPT_FOR = 15 * DAY;
+
+const EVENTS_AT_ONCE = 1000;
+
+const settledBy = (now: Millis) => Timestamp.fromMillis(now - SETTLED_AFTER);
+
+function withoutOldWeeks(totals: CarriedBoard['totals'], now: Millis): CarriedBoard['totals'] {
+  const oldest = dayOf(now - WEEKS_KEPT_FOR, { name: 'UTC', offsets: [] });
+  return Object.fromEntries(
+    Object.entries(totals).map(([studentId, { allTime, weeks }]) => {
+      const recent = Object.entries(weeks).filter(([week]) => week >= oldest);
+      return [studentId, { allTime, weeks: Object.fromEntries(recent) }];
+    }),
+  );
+}
+
+/** Tells whether more events may be waiting. */
+function carryPage(db: Firestore, batchId: string, now: Millis): Promise<boolean> {
+  const at = refs(db);
+  return db.runTransaction(async (tx) => {
+    const board = await read(at.board(batchId), tx);
+    if (!board) return false;
+    const later = at.pointEvents(batchId).orderBy('createdAt').startAfter(board.through);
+    const page = await readAll(later.endAt(settledBy(now)).limit(EVENTS_AT_ONCE), tx);
+    const through = page.at(-1)?.createdAt;
+    if (!through) return false;
+
+    // A full page may end among events that share a time, and `through` cannot part those.
+    const full = page.length === EVENTS_AT_ONCE;
+    const events = full
+      ? [
+          ...page.filter(({ createdAt }) => isAfter(through, createdAt)),
+          ...(await readAll(at.pointEvents(batchId).where('createdAt', '==', through), tx)),
+        ]
+      : page;
+    const totals = withoutOldWeeks(addEvents(board.totals, events), now);
+    tx.set(at.board(batchId), { ...board, through, totals });
+    return full;
+  });
+}
+
+export async function carryBoard({ db, now }: Pick<Context, 'db' | 'now'>, batchId: string) {
+  while (await carryPage(db, batchId, now));
+}
+
+/** Carries the boards that have had events since the last complete run, and reads no other. */
+export async function carryBoards({ db, now }: Pick<Context, 'db' | 'now'>): Promise<void> {
+  const at = refs(db);
+  let through = (await read(at.boardsCarried()))?.through ?? new Timestamp(0, 0);
+  const seen = new Set<string>();
+  const fresh = at.allPointEvents().orderBy('createdAt').startAfter(through).endAt(settledBy(now));
+
+  await visitAll(fresh, async (event) => {
+    const { batchId, createdAt } = event.data();
+    if (isAfter(createdAt, through)) through = createdAt;
+    if (seen.has(batchId)) return;
+    seen.add(batchId);
+    await carryBoard({ db, now }, batchId);
+  });
+  if (seen.size > 0) await at.boardsCarried().set({ through });
+}
