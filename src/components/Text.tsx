@@ -1,0 +1,59 @@
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+
+import { typeScale, type Hue, type Theme } from '../config/tokens';
+import { useTheme } from './theme/ThemeProvider';
+
+export type Tone =
+  'text' | 'secondary' | 'link' | 'onBrand' | 'onBrandSoft' | 'accent' | 'onAccent' | Hue;
+
+export function toneColor({ colors, hues }: Theme, tone: Tone, shade: 'ink' | 'solid' = 'ink') {
+  const isHue = (name: Tone): name is Hue => name in hues;
+  return isHue(tone) ? hues[tone][shade] : colors[tone];
+}
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeScale;
+  tone?: Tone;
+  align?: 'left' | 'center' | 'right';
+  bold?: boolean;
+  /** Digits of equal width, for figures that change or line up. */
+  tabular?: boolean;
+  /** Takes the rest of a row. */
+  grow?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  align = 'left',
+  bold,
+  tabular,
+  grow,
+  style,
+  ...rest
+}: Props) {
+  const color = toneColor(useTheme(), tone);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...rest}
+      style={[
+        styles.base,
+        styles[variant],
+        bold && styles.bold,
+        tabular && styles.tabular,
+        grow && styles.grow,
+        { color, textAlign: align },
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  base: { flexShrink: 1 },
+  bold: { fontWeight: '700' },
+  tabular: { fontVariant: ['tabular-nums'] },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber, plural } from '../domain/format';
+import { Avatar } from './Avatar';
+import { NavyCard } from './Card';
+import { Chip } from './Chip';
+import { Row, Stack } from './layout/Stack';
+import { Medal } from './Medal';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+
+export interface Performer {
+  id: string;
+  name: string;
+  rank: number;
+  points: number;
+  detail?: string;
+  isYou?: boolean;
+}
+
+/** The head of a leaderboard. Each bar is measured against the leader's points. */
+export function TopPerformers({ performers }: { performers: Performer[] }) {
+  const most = Math.max(1, ...performers.map(({ points }) => points));
+  const scoreWidth = Math.max(44, formatNumber(most).length * 13);
+  return (
+    <NavyCard>
+      <Stack role="list" aria-label="Top performers" gap="lg">
+        {performers.map(({ id, name, rank, points, detail, isYou }) => (
+          <Row
+            key={id}
+            gap="md"
+            accessible
+            role="listitem"
+            aria-label={[`Rank ${rank}`, name, isYou && 'you', plural(points, 'point'), detail]
+              .filter(Boolean)
+              .join(', ')}
+          >
+            <View style={styles.portrait}>
+              <Avatar name={name} size={46} />
+              <View aria-hidden style={styles.medal}>
+                <Medal rank={rank} />
+              </View>
+            </View>
+            <Stack gap="xs" grow>
+              <Row>
+                <Text variant="strong" tone="onBrand" numberOfLines={2}>
+                  {name}
+                </Text>
+                {isYou && <Chip label="You" hue="amber" />}
+              </Row>
+              <ProgressBar value={points / most} hue="accent" height={4} />
+              {!!detail && (
+                <Text variant="caption" tone="onBrandSoft">
+                  {detail}
+                </Text>
+              )}
+            </Stack>
+            <View style={{ minWidth: scoreWidth }}>
+              <Text variant="figure" tone={rank === 1 ? 'accent' : 'onBrand'} align="right" tabular>
+                {formatNumber(points)}
+              </Text>
+              <Text variant="caption" tone="onBrandSoft" align="right">
+                {points === 1 ? 'point' : 'points'}
+              </Text>
+            </View>
+          </Row>
+        ))}
+      </Stack>
+    </NavyCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  portrait: { paddingRight: 6 },
+  medal: { position: 'absolute', right: -6, bottom: -10, transform: [{ scale: 0.86 }] },
+});

@@ -1,0 +1,90 @@
+import { lazy, Suspense } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
+import { Row, Stack } from '../layout/Stack';
+import { useWidth } from '../layout/useWidth';
+import { Text } from '../Text';
+import type { Plot } from './plot';
+
+function InWords({ summary }: Plot) {
+  return (
+    <Text variant="small" tone="secondary">
+      {summary}
+    </Text>
+  );
+}
+
+// A browser that is offline cannot fetch the library, and then gives the figures in words.
+const Drawing = lazy(() =>
+  import('./Drawing').then(
+    (loaded) => ({ default: loaded.Drawing }),
+    () => ({ default: InWords }),
+  ),
+);
+
+interface Props
+  extends Pick<Plot, 'points' | 'format' | 'max'>, Partial<Pick<Plot, 'kind' | 'hue' | 'height'>> {
+  title: string;
+  hint?: string;
+  /** The headline beside the title. */
+  figure?: string;
+  emptyHint?: string;
+}
+
+/** A trend line or bars, in a titled card. */
+export function Chart({
+  title,
+  hint,
+  figure,
+  emptyHint,
+  kind = 'line',
+  hue = 'blue',
+  height = 180,
+  points,
+  format,
+  max,
+}: Props) {
+  const { width, onLayout } = useWidth();
+  const figures = points.flatMap(({ label, value }) =>
+    value === null ? [] : `${label}: ${format(value)}`,
+  );
+  const summary = `${title}. ${figures.join(', ')}.`;
+  return (
+    <Card gap="sm">
+      <Row>
+        <Stack gap="none" grow>
+          <Text variant="strong">{title}</Text>
+          {!!hint && (
+            <Text variant="small" tone="secondary">
+              {hint}
+            </Text>
+          )}
+        </Stack>
+        {!!figure && (
+          <Text variant="figure" tone={hue} tabular>
+            {figure}
+          </Text>
+        )}
+      </Row>
+      <View onLayout={onLayout} style={[styles.plot, { minHeight: height }]}>
+        {figures.length === 0 ? (
+          <EmptyState
+            compact
+            icon="analytics-outline"
+            hue="neutral"
+            title="Nothing to chart yet"
+            hint={emptyHint}
+          />
+        ) : (
+          <Suspense>
+            <Drawing {...{ kind, points, format, hue, max, width, height, summary }} />
+          </Suspense>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ plot: { justifyContent: 'center', overflow: 'hidden' } });

@@ -1,0 +1,82 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, sizes, space, typeScale } from '../../config/tokens';
+import { Icon, type IconName } from '../Icon';
+import { themedStyles } from '../theme/themedStyles';
+import { useTheme } from '../theme/ThemeProvider';
+import { useLayout } from '../theme/useLayout';
+
+type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
+type TabGlyph = WithOutline<IconName>;
+
+const BAR_HEIGHT = 62;
+const BEAD = { width: 56, height: 30 };
+
+function TabBead({ name, focused }: { name: TabGlyph; focused: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.bead, focused && styles.chosen]}>
+      <Icon
+        name={focused ? name : `${name}-outline`}
+        size={22}
+        tone={focused ? 'link' : 'secondary'}
+      />
+    </View>
+  );
+}
+
+/** A tab screen's options: an outline icon that fills when the tab is chosen. */
+export const tabIcon = (name: TabGlyph): BottomTabNavigationOptions => ({
+  tabBarIcon: ({ focused }) => <TabBead name={name} focused={focused} />,
+});
+
+/** The bar already keeps clear of its edge, so the page beside it must not do so again. */
+function BesideTabs({ children }: { children: ReactNode }) {
+  const insets = useSafeAreaInsets();
+  const { isWide } = useLayout();
+  const rest = useMemo(() => ({ ...insets, [isWide ? 'left' : 'bottom']: 0 }), [insets, isWide]);
+  return <SafeAreaInsetsContext value={rest}>{children}</SafeAreaInsetsContext>;
+}
+
+const screenLayout = ({ children }: { children: ReactElement }) => (
+  <BesideTabs>{children}</BesideTabs>
+);
+
+/** Props for a bottom-tab navigator: a bar on a phone, and a rail in a wide window. */
+export function useTabLook() {
+  const { colors } = useTheme();
+  const { isWide } = useLayout();
+  const { left, bottom } = useSafeAreaInsets();
+  const screenOptions: BottomTabNavigationOptions = {
+    headerShown: false,
+    tabBarPosition: isWide ? 'left' : 'bottom',
+    tabBarVariant: isWide ? 'material' : 'uikit',
+    tabBarLabelPosition: 'below-icon',
+    tabBarAllowFontScaling: false,
+    tabBarActiveTintColor: colors.link,
+    tabBarInactiveTintColor: colors.secondary,
+    tabBarActiveBackgroundColor: colors.card,
+    tabBarLabelStyle: typeScale.caption,
+    tabBarIconStyle: BEAD,
+    tabBarStyle: [
+      { backgroundColor: colors.card, borderColor: colors.border },
+      isWide
+        ? {
+            width: sizes.rail + left,
+            minWidth: 0,
+            paddingStart: left + space.xs,
+            paddingEnd: space.xs,
+          }
+        : { height: BAR_HEIGHT + bottom, paddingTop: 2 },
+    ],
+  };
+  return { screenOptions, screenLayout };
+}
+
+const useStyles = themedStyles(({ hues }) => ({
+  bead: { ...BEAD, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  chosen: { backgroundColor: hues.blue.wash },
+}));

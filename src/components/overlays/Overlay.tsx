@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, space } from '../../config/tokens';
+import { Rise } from '../Rise';
+import { themedStyles } from '../theme/themedStyles';
+
+interface Props {
+  label: string;
+  onClose: () => void;
+  centred: boolean;
+  maxWidth: number;
+  children: ReactNode;
+}
+
+/** A panel over a dimmed screen. Android's back button, Escape and a tap outside all close it. */
+export function Overlay({ label, onClose, centred, maxWidth, children }: Props) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={label}
+      onRequestClose={() => onClose()}
+    >
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        onPress={() => onClose()}
+        style={[StyleSheet.absoluteFill, styles.scrim]}
+      />
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.through}
+      >
+        <View
+          style={[
+            styles.through,
+            centred ? styles.middle : styles.foot,
+            { paddingTop: top + space.xl },
+          ]}
+        >
+          <Rise
+            from={centred ? 16 : 120}
+            accessibilityViewIsModal
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.panel,
+              { maxWidth },
+              centred ? [styles.floating, { marginBottom: bottom }] : { paddingBottom: bottom },
+            ]}
+          >
+            {children}
+          </Rise>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  scrim: { backgroundColor: colors.scrim, cursor: 'auto' },
+  through: { flex: 1, pointerEvents: 'box-none' },
+  middle: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
+  foot: { alignItems: 'center', justifyContent: 'flex-end' },
+  panel: {
+    width: '100%',
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    boxShadow: shadows.raised,
+  },
+  floating: { borderRadius: radius.sheet },
+}));
