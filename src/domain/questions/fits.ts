@@ -1,6 +1,6 @@
 import { formulasOf } from '../abacus/soroban';
 import type { Lesson, Operation, QuestionSettings, Sum } from '../model/question';
-import { digitCount, isColumn, sumOf } from './numbers';
+import { digitCount, isColumn, neverNegative, sumOf } from './numbers';
 import { questionTotal, sectionSpans } from './sections';
 
 export function answerTo(operator: Operation, operands: readonly number[]): number {
@@ -39,13 +39,16 @@ function sumFits(settings: QuestionSettings, sum: Sum): boolean {
 }
 
 function columnFits({ digits, rows, lesson }: QuestionSettings, { operator, operands }: Sum) {
-  let total = 0;
   const rowsFit = operands.every((operand, row) => {
-    total += operand;
     const signFits = row === 0 || operator !== (operand > 0 ? 'subtract' : 'add');
-    return signFits && total >= 0 && digitCount(operand) === digits;
+    return signFits && digitCount(operand) === digits;
   });
-  return operands.length === rows && rowsFit && (!lesson || followsLesson(lesson, operands));
+  return (
+    operands.length === rows &&
+    rowsFit &&
+    neverNegative(operands) &&
+    (!lesson || followsLesson(lesson, operands))
+  );
 }
 
 function followsLesson({ taught, focus }: Lesson, operands: number[]): boolean {

@@ -38,3 +38,9 @@ export const sumOf = (values: readonly number[]) => values.reduce((sum, value) =
 /** Both ends included. */
 export const wholeNumbers = (min: number, max: number) =>
   Array.from({ length: max - min + 1 }, (_, offset) => min + offset);
+
+/** Whether every running total of a column is zero or more. */
+export function neverNegative(operands: readonly number[]): boolean {
+  let total = 0;
+  return operands.every((operand) => (total += operand) >= 0);
+}

@@ -1,0 +1,117 @@
+import { possibleSlips, type FormulaSlipKind, type Slip, type SlipKind } from '../abacus/slips';
+import { stepsOf } from '../abacus/soroban';
+import type { FormulaId } from '../model/question';
+import { digitAt, digitCount, placeValue, sumOf, wholeNumbers } from '../questions/numbers';
+import type { Evidence } from './evidence';
+
+/** How often a child with a weak formula is taken to fumble it. */
+export const FUMBLE_RATE = 0.55;
+
+interface WrongAnswer {
+  answer: number;
+  given: number;
+  error: number;
+  slips: Slip[];
+}
+
+/** A wrong answer with only one formula's slips, and the value of each rod where it was used. */
+interface Fumble extends WrongAnswer {
+  units: number[];
+}
+
+/** A way of going wrong: how common it is, and the chance that it gives exactly this answer. */
+interface Habit<Seen> {
+  share: number;
+  chanceOf: (seen: Seen) => number;
+}
+
+const meanOf = (values: number[]) => sumOf(values) / Math.max(1, values.length);
+const exactly = (size: number, error: number) => (Math.abs(error) === size ? 1 / 2 : 0);
+const upToTen = (error: number) => (Number.isInteger(error) && Math.abs(error) <= 10 ? 1 / 20 : 0);
+const anyAnswer = ({ error }: WrongAnswer) => 1 / (6 * (Math.abs(error) + 15));
+
+const anyOf =
+  (...kinds: SlipKind[]) =>
+  ({ slips, error }: WrongAnswer) =>
+    meanOf(
+      slips.filter(({ kind }) => kinds.includes(kind)).map((slip) => Number(slip.error === error)),
+    );
+
+function oneWrongDigit({ answer, given }: WrongAnswer): number {
+  const places = wholeNumbers(0, digitCount(Math.max(answer, given)) - 1);
+  const wrong = places.filter((place) => digitAt(answer, place) !== digitAt(given, place));
+  return wrong.length === 1 ? 1 / (9 * places.length) : 0;
+}
+
+export const carelessHabits: Habit<WrongAnswer>[] = [
+  { share: 0.12, chanceOf: ({ error }) => exactly(1, error) },
+  { share: 0.04, chanceOf: ({ error }) => exactly(5, error) },
+  { share: 0.08, chanceOf: ({ error }) => exactly(10, error) },
+  { share: 0.18, chanceOf: ({ error }) => upToTen(error) },
+  { share: 0.14, chanceOf: oneWrongDigit },
+  { share: 0.08, chanceOf: anyOf('digitsSwapped') },
+  { share: 0.1, chanceOf: anyOf('rowSkipped') },
+  { share: 0.08, chanceOf: anyOf('rowTwice', 'wrongSign', 'wrongRod') },
+  { share: 0.18, chanceOf: anyAnswer },
+];
+
+/** The slip made at one of the formula's steps, or at two. */
+const slipped =
+  (kind: FormulaSlipKind) =>
+  ({ slips, error }: Fumble) => {
+    const ofKind = slips.filter((slip) => slip.kind === kind);
+    const once = ofKind.map((slip) => Number(slip.error === error));
+    const twice = ofKind.flatMap((first) =>
+      ofKind
+        .filter(({ step }) => step > first.step)
+        .map((second) => Number(first.error + second.error === error)),
+    );
+    return twice.length === 0 ? meanOf(once) : 0.7 * meanOf(once) + 0.3 * meanOf(twice);
+  };
+
+const onItsRod =
+  (chanceOf: (error: number) => number) =>
+  ({ units, error }: Fumble) =>
+    meanOf(units.map((unit) => chanceOf(error / unit)));
+
+/** What their shares leave of 1 is for fumbles that look just like the child's careless errors. */
+export const fumblingHabits: Habit<Fumble>[] = [
+  { share: 0.25, chanceOf: slipped('fiveBead') },
+  { share: 0.25, chanceOf: slipped('carry') },
+  { share: 0.17, chanceOf: slipped('complement') },
+  { share: 0.03, chanceOf: onItsRod((error) => exactly(5, error)) },
+  { share: 0.03, chanceOf: onItsRod((error) => exactly(10, error)) },
+  { share: 0.07, chanceOf: onItsRod(upToTen) },
+  { share: 0.05, chanceOf: ({ error }) => upToTen(error) },
+  { share: 0.05, chanceOf: anyAnswer },
+];
+
+/** The chance of one wrong answer under each habit, in the order of the lists above. */
+export interface Clues {
+  careless: number[];
+  fumbled: Map<FormulaId, number[]>;
+}
+
+export function cluesIn({ operands, given, uses }: Evidence): Clues {
+  const answer = sumOf(operands);
+  const steps = stepsOf(operands);
+  const wrong = {
+    answer,
+    given,
+    error: given - answer,
+    slips: possibleSlips({ operator: 'mixed', operands }),
+  };
+  const fumbled = new Map<FormulaId, number[]>();
+  for (const formula of uses.keys()) {
+    const fumble = {
+      ...wrong,
+      slips: wrong.slips.filter((slip) => slip.formula === formula),
+      units: steps.filter((step) => step.formula === formula).map(({ rod }) => placeValue(rod)),
+    };
+    fumbled.set(
+      formula,
+      fumblingHabits.map(({ chanceOf }) => chanceOf(fumble)),
+    );
+  }
+  return { careless: carelessHabits.map(({ chanceOf }) => chanceOf(wrong)), fumbled };
+}
