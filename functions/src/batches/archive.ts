@@ -38,14 +38,10 @@ export async function archiveBatch(context: Context, batchId: string): Promise<v
 }
 
 /** It gets a new code. Repeats that archiving stopped stay stopped. */
-export function restoreBatch(context: CallContext, batchId: string): Promise<void> {
-  const { batch, user } = refs(context.db);
-  return context.db.runTransaction(async (tx) => {
-    const teacher = await requireTeacher(context, tx);
-    if (!(await read(batch(batchId), tx))?.archived) return;
-    await requireRoomForActiveBatch(context, tx, teacher);
-    await issueCode(context, tx, batchId);
-    tx.update(batch(batchId), { archived: false });
-    tx.update(user(teacher.id), { batchIds: teacher.batchIds });
-  });
+export async function restoreBatch(context: CallContext, tx: Transaction, batchId: string) {
+  const teacher = await requireTeacher(context, tx);
+  await requireRoomForActiveBatch(context, tx, teacher);
+  await issueCode(context, tx, batchId);
+  tx.update(refs(context.db).batch(batchId), { archived: false });
+  tx.update(refs(context.db).user(teacher.id), { batchIds: teacher.batchIds });
 }

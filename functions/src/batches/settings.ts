@@ -51,6 +51,7 @@ export const updateBatch: Handler<'updateBatch'> = async (context, request) => {
     const { freePracticeCap = batch.freePracticeCap } = request;
     const taught = request.taught ?? (level === batch.level ? batch.taught : defaultTaught(level));
     const zone = zoneAt(timeZone ?? batch.zone.name, context.now);
+    if (archived === false && batch.archived) await restoreBatch(context, tx, batchId);
     tx.update(refs(context.db).batch(batchId), {
       name,
       level,
@@ -61,8 +62,7 @@ export const updateBatch: Handler<'updateBatch'> = async (context, request) => {
     return !isDeepStrictEqual(zone, batch.zone);
   });
 
-  if (archived === true) await archiveBatch(context, batchId);
-  if (archived === false) await restoreBatch(context, batchId);
+  if (archived) await archiveBatch(context, batchId);
   // Naming the zone again finishes a call that was interrupted here.
   if (zoneChanged || timeZone !== undefined) await handZoneToStudents(context, batchId);
   return null;
