@@ -32,6 +32,7 @@ const section = z.object({
   rows: within(limits.rows),
   questionCount: within(limits.questionCount),
   lesson: z.object({ taught: formulas, focus: formulas }).optional(),
+  shortQuotient: z.boolean().optional(),
 });
 
 export const plan = z.object({
