@@ -70,7 +70,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.{ts,tsx}', '{src,functions}/**/*.{ts,tsx}'],
+    files: ['*.{ts,tsx}', '{src,functions,scripts}/**/*.{ts,tsx}'],
     ignores: [...tests, 'playwright.config.ts'],
     rules: {
       'no-restricted-globals': [

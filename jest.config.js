@@ -2,7 +2,7 @@ const seeding = '<rootDir>/test/support/seedProperties.ts';
 
 const inNode = {
   testEnvironment: 'node',
-  roots: ['<rootDir>/src', '<rootDir>/functions/src', '<rootDir>/dev', '<rootDir>/test'],
+  roots: ['src', 'functions/src', 'scripts', 'dev', 'test'].map((name) => `<rootDir>/${name}`),
   transform: { '\\.ts$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
   setupFiles: [seeding],
 };

@@ -7,7 +7,7 @@ import { createInterface } from 'node:readline';
 import deployed from '../../firebase.json';
 import { bundleOptions } from '../../functions/bundle';
 import { loopback, projectId, type Ports } from '../ports';
-import { pointAtEmulators, root } from './environment';
+import { isAnswering, noMetadataProbe, reusing, root } from './environment';
 import { requireFirebaseCli, requireFreePorts } from './prerequisites';
 import { Problem } from './problem';
 import { keepRunning, onEnd } from './script';
@@ -20,7 +20,7 @@ interface Options {
 }
 
 /** The CLI logs three lines for every call. Show only faults, and what a function itself prints. */
-const worthShowing = /error|exception|failed|^>(?!.*"severity":"DEBUG")/i;
+const worthShowing = /(?<!not a fatal )error|exception|failed|^>(?!.*"severity":"DEBUG")/i;
 
 function configFor(ports: Ports, host: string) {
   return {
@@ -41,6 +41,8 @@ function configFor(ports: Ports, host: string) {
 
 async function bundleFunctions(folder: string, watch: boolean): Promise<void> {
   await cp(path.join(root, 'functions/package.json'), path.join(folder, 'package.json'));
+  // The CLI asks for a parameter that no file sets, even one with a default.
+  await writeFile(path.join(folder, '.env.local'), 'SUMBEAM_REGION=us-central1\n');
   const bundler = await context(bundleOptions(folder));
   onEnd(() => bundler.dispose());
   await bundler.rebuild().catch(() => {
@@ -54,7 +56,6 @@ export async function startEmulators({ ports, host = loopback, functions }: Opti
   const { app, ...emulatorPorts } = ports;
   requireFirebaseCli();
   await requireFreePorts(host, Object.values(emulatorPorts));
-  pointAtEmulators(ports);
 
   // Each copy has its own config, bundle and logs. The CLI watches no path with a leading dot in it.
   const folder = path.join(root, 'tmp', `emulators-${app}`);
@@ -74,7 +75,10 @@ export async function startEmulators({ ports, host = loopback, functions }: Opti
     cwd: folder,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
+      ...noMetadataProbe,
       TMPDIR: ownTemp,
+      // Empty settings, so that a developer's `firebase login` is never handed to the functions.
+      XDG_CONFIG_HOME: ownTemp,
       // Unbounded, a burst of calls starts 50 processes and takes 6 GB.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       // These two skip checks for newer versions, which wait 10 s when there is no network.
@@ -98,10 +102,9 @@ export async function startEmulators({ ports, host = loopback, functions }: Opti
 
 /** Starts emulators for a test run or, with SUMBEAM_REUSE set, takes those already running. */
 export async function provideEmulators(options: Options): Promise<void> {
-  if (!process.env.SUMBEAM_REUSE) return startEmulators(options);
+  if (!reusing) return startEmulators(options);
   const { ports } = options;
-  await fetch(`http://${loopback}:${ports.hub}/emulators`).catch(() => {
+  if (!(await isAnswering(ports.hub, '/emulators'))) {
     throw new Problem(`Nothing to reuse: start "SUMBEAM_PORT=${ports.app} npm run emulators".`);
-  });
-  pointAtEmulators(ports);
+  }
 }

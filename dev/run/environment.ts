@@ -16,13 +16,25 @@ export function portsFor(use: keyof typeof defaultBases): Ports {
   return portsFrom(base);
 }
 
+/** Without this, the CLI and the Admin SDK look for Google Cloud's credentials on the network. */
+export const noMetadataProbe = { METADATA_SERVER_DETECTION: 'none' };
+
 /** Sends the Admin SDK, in this process and in those it starts, to the emulators. */
 export function pointAtEmulators(ports: Ports): void {
   Object.assign(process.env, {
     GCLOUD_PROJECT: projectId,
     FIREBASE_AUTH_EMULATOR_HOST: `${loopback}:${ports.auth}`,
     FIRESTORE_EMULATOR_HOST: `${loopback}:${ports.firestore}`,
-    // Otherwise the SDK looks for Google Cloud's credentials on the network.
-    METADATA_SERVER_DETECTION: 'none',
+    ...noMetadataProbe,
   });
+}
+
+/** Whether tests should use what `npm run emulators` or `npm run dev` already has running. */
+export const reusing = Boolean(process.env.SUMBEAM_REUSE);
+
+export function isAnswering(port: number, route: string): Promise<boolean> {
+  return fetch(`http://${loopback}:${port}${route}`).then(
+    (response) => response.ok,
+    () => false,
+  );
 }

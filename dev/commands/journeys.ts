@@ -1,0 +1,16 @@
+import { serveExport } from '../run/app';
+import { provideEmulators } from '../run/emulators';
+import { isAnswering, portsFor, reusing } from '../run/environment';
+import { findChromium } from '../run/prerequisites';
+import { run, script } from '../run/script';
+
+script(async () => {
+  findChromium();
+  const ports = portsFor('test');
+  const appIsUp = reusing && (await isAnswering(ports.app, '/status'));
+  await Promise.all([
+    provideEmulators({ ports, functions: 'built' }),
+    appIsUp || serveExport(ports),
+  ]);
+  await run('playwright', ['test', ...process.argv.slice(2)]);
+});

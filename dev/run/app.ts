@@ -1,0 +1,79 @@
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
+import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import sirv from 'sirv';
+
+import { loopback, type Ports } from '../ports';
+import { isAnswering, root } from './environment';
+import { requireFreePorts } from './prerequisites';
+import { keepRunning, run } from './script';
+
+const expoOptions = {
+  cwd: path.join(root, 'dev'),
+  env: {
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
+    // The root's tsconfig.json covers dev/. Expo would write a second one.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+  },
+};
+
+/** Serves the dev entry from Metro, to browsers and to Expo Go, and reloads it on every edit. */
+export async function startMetro(ports: Ports, reach: 'localhost' | 'lan'): Promise<void> {
+  const metro = keepRunning('expo', ['start', '--host', reach, '--port', String(ports.app)], {
+    ...expoOptions,
+    // Given the terminal, Expo would take Ctrl-C for itself and print over the logins.
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  metro.stdout?.pipe(process.stdout);
+  while (!(await isAnswering(ports.app, '/status'))) await sleep(250);
+}
+
+/** Everything that shapes the export. */
+const sources = [
+  'App.tsx',
+  'app.json',
+  'assets',
+  'package-lock.json',
+  'src',
+  'dev/app',
+  'dev/app.config.js',
+  'dev/index.ts',
+  'dev/metro.config.js',
+  'dev/ports.ts',
+  'dev/run/app.ts',
+];
+
+function filesAt(place: string): string[] {
+  if (!statSync(place).isDirectory()) return place.includes('.test.') ? [] : [place];
+  return readdirSync(place).flatMap((name) => filesAt(path.join(place, name)));
+}
+
+function fingerprint(): string {
+  const hash = createHash('sha1');
+  for (const file of sources.flatMap((source) => filesAt(path.join(root, source)))) {
+    hash.update(file).update(readFileSync(file));
+  }
+  return hash.digest('hex');
+}
+
+/** Serves a minified web export of the dev entry, made afresh only when a source has changed. */
+export async function serveExport(ports: Ports): Promise<void> {
+  await requireFreePorts(loopback, [ports.app]);
+  const folder = path.join(root, 'dev/dist', String(ports.app));
+  const stamp = path.join(folder, `.${fingerprint()}`);
+  if (!existsSync(stamp)) {
+    console.log('Exporting the app…');
+    await run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
+      ...expoOptions,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    writeFileSync(stamp, '');
+  }
+  const files = sirv(folder, { single: true, etag: true });
+  await once(createServer(files).listen(ports.app, loopback), 'listening');
+}

@@ -1,0 +1,41 @@
+import {
+  test as base,
+  expect,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+} from '@playwright/test';
+
+import { watchFaults } from './faults';
+
+interface Fixtures {
+  /** Opens the app on a new device: a browser context that shares nothing with any other. */
+  newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** Add a pattern for each page or console error that the journey provokes on purpose. */
+  expectedErrors: RegExp[];
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  expectedErrors: ({}, provide) => provide([]),
+
+  newDevice: async ({ browser, expectedErrors }, provide) => {
+    const contexts: BrowserContext[] = [];
+    const faults: string[] = [];
+
+    await provide(async (options) => {
+      const context = await browser.newContext(options);
+      contexts.push(context);
+      watchFaults(context, (fault) => faults.push(fault));
+      const page = await context.newPage();
+      await page.goto('/');
+      return page;
+    });
+
+    const unexpected = faults.filter((fault) => !expectedErrors.some((known) => known.test(fault)));
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(unexpected, 'errors in the browser').toEqual([]);
+  },
+});
+
+export { expect };
