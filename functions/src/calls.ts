@@ -10,6 +10,7 @@ import { refusalMessages } from '../../src/domain/contracts/refusals';
 import { deleteAccount } from './accounts/deletion';
 import { endOtherSignIns } from './accounts/signIns';
 import { registerTeacher, renameTeacher } from './accounts/teachers';
+import { submitAttempt } from './attempts/submit';
 import { renewJoinCode } from './batches/codes';
 import { createBatch, updateBatch } from './batches/settings';
 import type { CallContext, Handler } from './core/context';
@@ -41,6 +42,7 @@ const handlers: { [Name in CallName]?: Handler<Name> } = {
 
   publishTask,
   closeTask,
+  submitAttempt,
 };
 
 /** Checks a request against its contract, then runs its handler. */

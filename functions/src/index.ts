@@ -22,5 +22,6 @@ export const resetStudentPassword = callable('resetStudentPassword');
 
 export const publishTask = callable('publishTask');
 export const closeTask = callable('closeTask', unhurried);
+export const submitAttempt = callable('submitAttempt');
 
 export const schedule = scheduled('every 15 minutes', runSchedule);

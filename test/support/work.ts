@@ -1,6 +1,6 @@
 import type { DrillOrigin, Work } from '../../src/domain/model/attempt';
 import type { QuestionSettings } from '../../src/domain/model/question';
-import { generateQuestions } from '../../src/domain/questions/generate';
+import { generatePaper } from '../../src/domain/questions/generate';
 
 export const tenSums: QuestionSettings = {
   operations: ['add'],
@@ -22,9 +22,7 @@ export function workWith(
     finishedAt = Date.parse('2027-01-04T12:00Z'),
   } = {},
 ): Work {
-  const questions = sections
-    .flatMap((settings) => generateQuestions(settings, 1))
-    .map((question, index) => ({ ...question, index }));
+  const questions = generatePaper(sections, 1);
   const answers = questions.map(({ answer }, index) => {
     const letter = letters[index];
     if (letter === 'r' || letter === 'w')

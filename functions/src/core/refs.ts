@@ -11,7 +11,7 @@ import type {
 
 import type { Attempt, TaskResult } from '../../../src/domain/model/attempt';
 import type { Batch, JoinCode } from '../../../src/domain/model/batch';
-import type { Enrollment, StudentMonth } from '../../../src/domain/model/rollup';
+import type { Enrollment, StudentMastery, StudentMonth } from '../../../src/domain/model/rollup';
 import type {
   Badge,
   Best,
@@ -75,6 +75,9 @@ export function refs(db: Firestore) {
     board: (batchId: string) => collection<CarriedBoard>(`batches/${batchId}/board`).doc('carried'),
     boardsCarried: () => collection<{ through: CommitTime }>('schedule').doc('boards'),
     enrollment: (batchId: string, uid: string) => collections.enrollments(batchId).doc(uid),
+    ownMastery: (uid: string) => collection<StudentMastery>(`users/${uid}/mastery`).doc('current'),
+    batchMastery: (batchId: string, uid: string) =>
+      collection<StudentMastery>(`batches/${batchId}/mastery`).doc(uid),
     month: (batchId: string, uid: string, month: MonthKey) =>
       collections.months(batchId).doc(`${uid}_${month}`),
     series: (seriesId: string) => collections.allSeries().doc(seriesId),

@@ -1,8 +1,7 @@
-import { createHash } from 'node:crypto';
-
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
 import { FORMER_STUDENT } from '../../../src/domain/scoring/board';
+import { digest } from '../core/digest';
 import { finishAll } from '../core/paging';
 import { read, refs } from '../core/refs';
 import { boardWith, boardWithout, nextEvents } from './events';
@@ -18,16 +17,11 @@ async function deleteAll<T>(query: Query<T>): Promise<void> {
   if (docs.length === DELETES_AT_ONCE) await deleteAll(query);
 }
 
-/** The same on every run, so that a resumed deletion makes one row, and different in each batch. */
-function aliasFor(batchId: string, studentId: string): string {
-  const hash = createHash('sha256').update(`${batchId}/${studentId}`).digest('hex');
-  return `former-${hash.slice(0, 20)}`;
-}
-
 /** Hands a page of a student's points to an alias, and tells whether it was the last. */
 function anonymisePage(db: Firestore, batchId: string, studentId: string): Promise<boolean> {
   const boardRef = refs(db).board(batchId);
-  const alias = aliasFor(batchId, studentId);
+  // The same on every run, so that a resumed deletion makes one row, and different in each batch.
+  const alias = `former-${digest(batchId, studentId)}`;
   return db.runTransaction(async (tx) => {
     const before = await read(boardRef, tx);
     if (!before) return true;
@@ -50,6 +44,7 @@ async function eraseFromBatch(db: Firestore, batchId: string, studentId: string)
   const at = refs(db);
   while (!(await anonymisePage(db, batchId, studentId)));
   await deleteAll(at.months(batchId).where('studentId', '==', studentId));
+  await at.batchMastery(batchId, studentId).delete();
 }
 
 /**
@@ -68,5 +63,6 @@ export async function eraseHistory(db: Firestore, studentId: string): Promise<vo
     deleteAll(at.moves().where('studentId', '==', studentId)),
     deleteAll(at.bests(studentId)),
     deleteAll(at.badges(studentId)),
+    at.ownMastery(studentId).delete(),
   ]);
 }

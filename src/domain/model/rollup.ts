@@ -1,3 +1,4 @@
+import type { Mastery } from '../mastery/mastery';
 import type { AttemptLine } from './attempt';
 import type { Operation } from './question';
 import type { Badges, Score } from './score';
@@ -54,4 +55,10 @@ export interface StudentMonth {
   lines?: AttemptLine[];
   /** Best scores on the tasks that fall due in this month, whenever they were done, by task id. */
   done?: Record<string, Score & { late: boolean }>;
+}
+
+/** `users/{uid}/mastery/current` from all work; `batches/{b}/mastery/{uid}` from what a batch sees. */
+export interface StudentMastery {
+  studentId: string;
+  mastery: Mastery;
 }

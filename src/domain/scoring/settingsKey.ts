@@ -17,6 +17,7 @@ function sectionKey(section: QuestionSettings): string {
     section.operations.every(isColumn) ? 0 : section.secondDigits,
     hasColumns ? section.rows : 0,
     section.questionCount,
+    ...(section.shortQuotient && section.operations.includes('divide') ? ['short'] : []),
     ...lesson.map((formulas) => subsetKey(formulaIds, formulas)),
   ].join('-');
 }

@@ -1,0 +1,100 @@
+import {
+  FieldValue,
+  type Firestore,
+  type PartialWithFieldValue,
+  type Transaction,
+} from 'firebase-admin/firestore';
+
+import { dayOf, monthOf, weekOf } from '../../../src/domain/calendar';
+import type { Batch } from '../../../src/domain/model/batch';
+import type { Activity, StudentMonth } from '../../../src/domain/model/rollup';
+import type { DayKey } from '../../../src/domain/model/time';
+import { milestonesOf, withAttempt } from '../../../src/domain/scoring/rollups';
+import { settingsKey } from '../../../src/domain/scoring/settingsKey';
+import { refs } from '../core/refs';
+import { boardShare } from './boardShare';
+import type { Marked } from './marked';
+import type { Place } from './placement';
+
+export function recordForStudent(
+  db: Firestore,
+  tx: Transaction,
+  { attempt, assigned, after }: Marked,
+): void {
+  const at = refs(db);
+  const { studentId } = attempt;
+  tx.create(at.attempt(attempt.id), attempt);
+  tx.update(at.user(studentId), { progress: after.progress });
+  if (after.best) tx.set(at.bests(studentId).doc(settingsKey(attempt)), after.best);
+  if (assigned) tx.set(at.result(assigned.task.id, studentId), assigned.result);
+  for (const code of attempt.award.badges) {
+    tx.set(at.badges(studentId).doc(code), { studentId, code, earnedAt: attempt.finishedAt });
+  }
+}
+
+/** Months are added to without being read, so a full one costs no more than an empty one. */
+function recordInMonths(db: Firestore, tx: Transaction, marked: Marked, batchId: string): void {
+  const { attempt, assigned, line } = marked;
+  const { studentId } = attempt;
+  const add = (day: DayKey, part: PartialWithFieldValue<Pick<StudentMonth, 'lines' | 'done'>>) => {
+    const month = monthOf(day);
+    tx.set(
+      refs(db).month(batchId, studentId, month),
+      { studentId, month, ...part },
+      { merge: true },
+    );
+  };
+  add(line.day, { lines: FieldValue.arrayUnion(line) });
+  if (assigned) {
+    const { task, result } = assigned;
+    const { correct, total } = result.best;
+    add(task.dueDay, { done: { [task.id]: { correct, total, late: result.late } } });
+  }
+}
+
+export function recordInBatch(
+  db: Firestore,
+  tx: Transaction,
+  marked: Marked,
+  place: Place,
+  before: { batch: Batch; activity: Activity },
+): void {
+  const at = refs(db);
+  const { attempt, marks, after } = marked;
+  const { studentId } = attempt;
+  const { batchId } = place;
+  const day = dayOf(attempt.finishedAt, before.batch.zone);
+  const line = { ...marked.line, day };
+  const { shares, freePoints } = boardShare(marked, place, {
+    day,
+    cap: before.batch.freePracticeCap,
+    freePoints: before.activity.freePoints,
+  });
+
+  for (const share of shares) {
+    tx.create(at.pointEvents(batchId).doc(`${attempt.id}_${share.reason}`), {
+      ...share,
+      studentId,
+      batchId,
+      week: weekOf(day),
+      createdAt: FieldValue.serverTimestamp(),
+    });
+  }
+  tx.update(at.enrollment(batchId, studentId), {
+    activity: {
+      ...withAttempt(before.activity, line, marks.byOperation),
+      ...milestonesOf(after.progress),
+      freePoints,
+    },
+  });
+  recordInMonths(db, tx, { ...marked, line }, batchId);
+}
+
+/** A batch that may not see the attempt still sees the streak and badges, which are the child's. */
+export function recordMilestones(db: Firestore, tx: Transaction, marked: Marked, batchId: string) {
+  const { streak, badges } = milestonesOf(marked.after.progress);
+  tx.update(refs(db).enrollment(batchId, marked.attempt.studentId), {
+    'activity.streak': streak,
+    'activity.badges': badges,
+  });
+}
