@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 
 import { practiceUpload, taskUpload } from '../../dev/drills';
-import { carryBoards } from '../../functions/src/board/carry';
+import { carryBoard, carryBoards } from '../../functions/src/board/carry';
 import { read } from '../../functions/src/core/refs';
-import { DAY, HOUR } from '../../src/domain/calendar';
+import { DAY, HOUR, MINUTE } from '../../src/domain/calendar';
 import { db } from '../support/backend';
 import { classOf, docs, make, outcomeOf } from './support/school';
 import {
@@ -88,13 +88,23 @@ test("free practice with 7 right pays 3, and a cap limits only a day's board poi
 test('the schedule carries settled events, however many share a moment, and drops old weeks', async () => {
   const { batch, riya } = await riyasClass();
   await addBareEvents(batch, riya, 1010);
-  await addBareEvents(batch, riya, 3, '2199-01-07');
+  await addBareEvents(batch, riya, 3, { week: '2199-01-07' });
   await carryBoards({ db, now: Date.now() + HOUR });
   expect((await read(docs.board(batch.id))).totals[riya.uid]).toEqual({
     allTime: { points: 1013, correct: 1013, total: 1013 },
     weeks: { '2199-01-07': { points: 3, correct: 3, total: 3 } },
   });
   expect(await pointsOn(batch)).toEqual(['Riya 1013']);
+});
+
+test('a carry skips no event that commits after a younger one', async () => {
+  const { batch, riya } = await riyasClass();
+  // Beyond the reach of the schedules that other tests run.
+  const at = Date.UTC(2199, 0);
+  await addBareEvents(batch, riya, 1, { at });
+  await carryBoard({ db, now: at + MINUTE }, batch.id);
+  await addBareEvents(batch, riya, 1, { at: at - 1 });
+  expect(await pointsOn(batch)).toEqual(['Riya 2']);
 });
 
 test('in any order, with repeats and carries, the board is the sum of events and no bonus pays twice', async () => {

@@ -35,7 +35,7 @@ export interface Work {
 
 /** A drill as it ends on the device. Its times are by the device's own clock. */
 export interface FinishedAttempt extends Work {
-  /** The latest server time that the device had seen when the drill ended. */
+  /** The latest server time that the device had seen when the drill began. */
   lastServerTime: Millis;
 }
 

@@ -44,6 +44,8 @@ export interface Enrollment {
   username: string;
   joinedAt: Millis;
   active: boolean;
+  /** Added from a class list, and the teacher has not yet been shown the first password. */
+  awaitingCard?: boolean;
   activity: Activity;
 }
 

@@ -11,6 +11,8 @@ interface Person {
   validAfter: number;
   createdAt: Millis;
   fcmToken: string | null;
+  /** Set once the account's deletion has begun, so that nothing new is written behind it. */
+  deleting?: true;
 }
 
 export interface Teacher extends Person {
@@ -56,8 +58,6 @@ export interface Student extends Person {
   /** The zone of the batch joined last, which the streak follows. */
   zone: Zone;
   progress: Progress;
-  /** Set once the account's deletion has begun, so that no upload lands behind it. */
-  deleting?: true;
 }
 
 /** `users/{uid}` */

@@ -42,11 +42,11 @@ export async function addBareEvents(
   { id: batchId },
   { uid: studentId },
   count,
-  week = '2020-01-06',
+  { week = '2020-01-06', at = Date.now() } = {},
 ) {
   const writes = db.batch();
   const event = { studentId, batchId, reason: 'correct', amount: 1, correct: 1, total: 1, week };
-  const createdAt = Timestamp.now();
+  const createdAt = Timestamp.fromMillis(at);
   for (let n = 0; n < count; n++)
     writes.create(docs.pointEvents(batchId).doc(), { ...event, createdAt });
   await writes.commit();
