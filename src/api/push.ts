@@ -1,3 +1,4 @@
+import type { ReminderKind } from '../domain/homework/reminders';
 import type { Millis } from '../domain/model/time';
 
 export interface Reminder {
@@ -5,7 +6,7 @@ export interface Reminder {
   id: string;
   studentId: string;
   taskId: string;
-  kind: 'new-task' | 'due-soon';
+  kind: ReminderKind;
   title: string;
   body: string;
   /** When to deliver it, by the device's clock. A time in the past means now. */

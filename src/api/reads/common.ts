@@ -1,14 +1,30 @@
 import type { Attempt } from '../../domain/model/attempt';
 import type { Batch } from '../../domain/model/batch';
+import type { CarriedBoard, CommitTime, PointEvent } from '../../domain/model/score';
 import type { QuestionSet } from '../../domain/model/task';
 import type { User } from '../../domain/model/user';
-import { documentRead } from './read';
+import { documentRead, queryRead } from './read';
 
 export const commonReads = {
   user: (uid: string) => documentRead<User>({ path: `users/${uid}` }),
 
   batch: (batchId: string) =>
     documentRead<Batch>({ path: `batches/${batchId}`, batchId, store: 'first' }),
+
+  carriedBoard: (batchId: string) =>
+    documentRead<CarriedBoard>({
+      path: `batches/${batchId}/board/carried`,
+      batchId,
+      store: 'first',
+    }),
+
+  pointEventsAfter: (batchId: string, through: CommitTime) =>
+    queryRead<PointEvent>(`pointEvents/${batchId}`, {
+      path: `batches/${batchId}/pointEvents`,
+      where: [['createdAt', '>', through]],
+      batchId,
+      store: 'first',
+    }),
 
   questionSet: (taskId: string) =>
     documentRead<QuestionSet>({ path: `assignments/${taskId}/questions/set` }),
