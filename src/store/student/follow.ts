@@ -1,0 +1,50 @@
+import { commonReads } from '../../api/reads/common';
+import { earliestDueShown } from '../../domain/homework/homework';
+import type { Listeners } from '../listeners';
+import { observe } from '../observe';
+import { trueNow } from '../slices/account';
+import type { AccountStore } from '../store';
+import type { Tools } from '../tools';
+import { selectHomework, selectHomeworkIsLive, homeworkReadsOf } from './homework';
+import { refreshReminders, registerForPush } from './reminding';
+
+/** Past this, `setTimeout` overflows and fires at once. */
+const LONGEST_WAIT_MS = 2 ** 31 - 1;
+
+/** While a student is at the device, keeps their tasks, downloads and reminders up to date. */
+export function followHomework(store: AccountStore, listeners: Listeners, { uid, sync }: Tools) {
+  const { dispatch } = store;
+  let releases: (() => void)[] = [];
+  let nextOpening: ReturnType<typeof setTimeout> | undefined;
+
+  function listenTo(batchIds: string[]) {
+    const dueFrom = earliestDueShown(dispatch(trueNow()));
+    const earlier = releases;
+    releases = [
+      ...homeworkReadsOf({ id: uid, batchIds }, dueFrom),
+      ...batchIds.map(commonReads.batch),
+    ].map(listeners.hold);
+    earlier.forEach((release) => release());
+  }
+
+  function catchUp() {
+    void dispatch(refreshReminders());
+    void sync();
+    // A test's questions can be fetched only from the moment it opens.
+    const now = dispatch(trueNow());
+    const waits = (selectHomework(store.getState()) ?? []).map(({ task }) => task.opensAt - now);
+    clearTimeout(nextOpening);
+    nextOpening = setTimeout(catchUp, Math.min(LONGEST_WAIT_MS, ...waits.filter((ms) => ms > 0)));
+  }
+
+  const stops = [
+    observe(store, ({ account }): string[] => account.user?.batchIds ?? [], listenTo),
+    observe(store, (state) => [selectHomework(state), selectHomeworkIsLive(state)], catchUp),
+  ];
+  void dispatch(registerForPush()).then(() => dispatch(refreshReminders()));
+
+  return () => {
+    [...stops, ...releases].forEach((stop) => stop());
+    clearTimeout(nextOpening);
+  };
+}

@@ -1,0 +1,114 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
+
+import { failedWith } from '../../api/failure';
+import { homeReads } from '../../api/reads/home';
+import { tasksToDownload, type Homework, type Outcome } from '../../domain/homework/homework';
+import type { Millis } from '../../domain/model/time';
+import type { User } from '../../domain/model/user';
+import { markWork } from '../../domain/scoring/marking';
+import { trueNow } from '../slices/account';
+import { downloadsDropped, questionsOf } from '../slices/downloads';
+import { resultOf } from '../slices/reads';
+import { selectResultsOnDevice } from '../slices/results';
+import type { AppThunk, RootState } from '../store';
+
+type Pupil = Pick<User, 'id' | 'batchIds'>;
+
+/** One list for each of the student's batches, and one of the tasks set for them by name. */
+const taskListsOf = ({ id, batchIds }: Pupil, dueFrom: Millis) =>
+  [...batchIds, undefined].map((batchId) => homeReads.tasks(id, batchId, dueFrom));
+
+export const homeworkReadsOf = (pupil: Pupil, dueFrom: Millis) => [
+  ...taskListsOf(pupil, dueFrom),
+  homeReads.ownResults(pupil.id, dueFrom),
+];
+
+/** A read's key does not depend on its date bound. */
+const ANY_TIME = 0;
+
+const selectUser = (state: RootState) => state.account.user;
+const selectEntries = (state: RootState) => state.reads.entries;
+
+const selectTaskLists = createSelector(
+  [selectUser, selectEntries],
+  (user, entries) =>
+    (user ? taskListsOf(user, ANY_TIME) : []).map((read) => resultOf(entries, read)),
+  { memoizeOptions: { resultEqualityCheck: shallowEqual } },
+);
+
+export const selectTaskResults = createSelector([selectUser, selectEntries], (user, entries) =>
+  user ? resultOf(entries, homeReads.ownResults(user.id, ANY_TIME)) : undefined,
+);
+
+const selectOutcomes = createSelector(
+  [selectTaskResults, selectResultsOnDevice],
+  (confirmed = [], onDevice) => {
+    const outcomes = new Map<string, Outcome>();
+    for (const { taskId, best } of confirmed) outcomes.set(taskId, { ...best, waiting: false });
+
+    for (const { state, attempt } of onDevice) {
+      const { origin } = attempt;
+      if (origin.mode !== 'assigned' || state === 'refused') continue;
+      const { correct, total } = markWork(attempt);
+      const standing = outcomes.get(origin.taskId);
+      if (standing && (origin.kind === 'test' || standing.correct >= correct)) continue;
+      outcomes.set(origin.taskId, {
+        attemptId: attempt.id,
+        correct,
+        total,
+        waiting: state === 'waiting',
+      });
+    }
+    return outcomes;
+  },
+);
+
+/** The student's tasks by due date. Undefined until some list of them is known. */
+export const selectHomework = createSelector(
+  [
+    selectUser,
+    selectTaskLists,
+    selectTaskResults,
+    selectOutcomes,
+    (state: RootState) => state.downloads.byTask,
+  ],
+  (user, lists, results, outcomes, downloaded): Homework[] | undefined => {
+    if (!user || !results || !lists.some(Boolean)) return undefined;
+    const tasks = new Map(
+      lists.flatMap((list = []) => list.map((task) => [task.id, task] as const)),
+    );
+    return [...tasks.values()]
+      .filter(({ batchIds }) => batchIds.some((batchId) => user.batchIds.includes(batchId)))
+      .sort((a, b) => a.dueAt - b.dueAt || a.createdAt - b.createdAt)
+      .map((task) => ({
+        task,
+        ready: task.id in downloaded,
+        outcome: outcomes.get(task.id) ?? null,
+      }));
+  },
+);
+
+export const selectHomeworkReads = createSelector(selectUser, (user) =>
+  user ? homeworkReadsOf(user, ANY_TIME) : [],
+);
+
+/** Whether the homework is the server's word as of now, so that what it lacks is really gone. */
+export const selectHomeworkIsLive = (state: RootState) =>
+  selectHomeworkReads(state).every(({ key }) => state.reads.statuses[key] === 'live');
+
+/** Fetches the questions that the student may need offline, and drops those no longer needed. */
+export const refreshDownloads = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  const homework = selectHomework(getState());
+  if (!homework || !selectHomeworkIsLive(getState())) return;
+
+  const wanted = tasksToDownload(homework, dispatch(trueNow()));
+  const spare = Object.keys(getState().downloads.byTask).filter((id) => !wanted.includes(id));
+  if (spare.length > 0) dispatch(downloadsDropped(spare));
+
+  const missing = homework.filter(({ task, ready }) => !ready && wanted.includes(task.id));
+  const ignoreWithdrawn = (error: unknown) => {
+    if (!failedWith(error, 'not-found')) throw error;
+  };
+  await Promise.all(missing.map(({ task }) => dispatch(questionsOf(task)).catch(ignoreWithdrawn)));
+};
