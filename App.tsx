@@ -1,0 +1,26 @@
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Services } from './src/api/services';
+import { Halt } from './src/screens/navigation/Halt';
+import { Launch } from './src/screens/navigation/Launch';
+
+export const appWith = (services: Services) =>
+  function App() {
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Launch services={services} />
+      </SafeAreaProvider>
+    );
+  };
+
+export const appWithout = (missingSettings: string[]) =>
+  function App() {
+    return (
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Halt
+          title="No Firebase project is set"
+          message={`Set these variables, as .env.example shows, and build again:\n\n${missingSettings.join('\n')}`}
+        />
+      </SafeAreaProvider>
+    );
+  };

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { shallowEqual } from 'react-redux';
+
+import type { Read } from '../../api/reads/read';
+import type { Millis } from '../../domain/model/time';
+import { useAppSelector, useSession } from '../../store/hooks';
+import { resultOf, type ReadStatus } from '../../store/slices/reads';
+
+export interface Live<Data> {
+  /** The server's last answer, which may come from storage. Undefined when there has been none. */
+  data: Data | undefined;
+  status: ReadStatus;
+  updatedAt: Millis | null;
+  retry(): Promise<void>;
+}
+
+const worstFirst: ReadStatus[] = ['refused', 'failed', 'offline', 'loading'];
+const worstOf = (statuses: ReadStatus[]) =>
+  worstFirst.find((status) => statuses.includes(status)) ?? 'live';
+
+function latestOf(times: (Millis | null | undefined)[]): Millis | null {
+  return Math.max(0, ...times.map((time) => time ?? 0)) || null;
+}
+
+/** How a set of reads stands, without listening to them. */
+export function useReadState(reads: Read<unknown>[]): Omit<Live<unknown>, 'data'> {
+  const status = useAppSelector((state) =>
+    worstOf(reads.map(({ key }) => state.reads.statuses[key] ?? 'loading')),
+  );
+  const updatedAt = useAppSelector((state) =>
+    latestOf(reads.map(({ key }) => state.reads.entries[key]?.updatedAt)),
+  );
+  return { status, updatedAt, retry: useSession().refresh };
+}
+
+/** Listens to reads of one kind while the screen is in view. `data` waits for all of them. */
+export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
+  const { hold } = useSession();
+  const wanted = useIsFocused() ? JSON.stringify(reads) : '[]';
+
+  useEffect(() => {
+    const releases = (JSON.parse(wanted) as Read<unknown>[]).map(hold);
+    return () => releases.forEach((release) => release());
+  }, [hold, wanted]);
+
+  const data = useAppSelector((state) => {
+    const results = reads.map((read) => resultOf(state.reads.entries, read));
+    return results.every((result) => result !== undefined) ? results : undefined;
+  }, shallowEqual);
+  return { ...useReadState(reads), data };
+}
+
+/** Listens to one read while the screen is in view. With null it reads nothing. */
+export function useLive<Data>(read: Read<Data> | null): Live<Data> {
+  const each = useLiveEach(read ? [read] : []);
+  return { ...each, data: each.data?.[0] };
+}
+
+/** Something worked out from several reads, in the state of the worst of them. */
+export function derived<Data>(
+  data: Data | undefined,
+  first: Live<unknown>,
+  ...others: Live<unknown>[]
+): Live<Data> {
+  const sources = [first, ...others];
+  return {
+    data,
+    status: worstOf(sources.map(({ status }) => status)),
+    updatedAt: latestOf(sources.map(({ updatedAt }) => updatedAt)),
+    retry: first.retry,
+  };
+}
