@@ -3,7 +3,7 @@ import type { Transaction } from 'firebase-admin/firestore';
 import type { Batch } from '../../../src/domain/model/batch';
 import type { Student, Teacher, User } from '../../../src/domain/model/user';
 import type { CallContext } from './context';
-import { read, refs, type StoredUser } from './refs';
+import { read, refs } from './refs';
 import { Refused } from './refused';
 
 export function requireUid({ caller }: CallContext): string {
@@ -12,19 +12,19 @@ export function requireUid({ caller }: CallContext): string {
 }
 
 /** A token outlives a password reset or a deletion by an hour, so the user's document decides. */
-export function asSignedIn({ caller }: CallContext, user: StoredUser | undefined): StoredUser {
+export function asSignedIn({ caller }: CallContext, user: User | undefined): User {
   if (!user || caller.authTime < user.validAfter) throw new Refused('signed-out');
   return user;
 }
 
-function asUser(context: CallContext, stored: StoredUser | undefined): User {
+function asUser(context: CallContext, stored: User | undefined): User {
   const user = asSignedIn(context, stored);
   if (user.deleting) throw new Refused('being-deleted');
   return user;
 }
 
 /** For a handler that has read the caller's document already. */
-export function asStudent(context: CallContext, stored: StoredUser | undefined): Student {
+export function asStudent(context: CallContext, stored: User | undefined): Student {
   const user = asUser(context, stored);
   if (user.role !== 'student') throw new Refused('not-allowed');
   return user;

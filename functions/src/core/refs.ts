@@ -28,8 +28,7 @@ import type {
 } from '../../../src/domain/model/task';
 import type { Millis, MonthKey } from '../../../src/domain/model/time';
 import type { User } from '../../../src/domain/model/user';
-
-export type StoredUser = User & { deleting?: true };
+import { readTogether } from './readTogether';
 
 function holding<T extends DocumentData>(): FirestoreDataConverter<T> {
   return {
@@ -44,7 +43,7 @@ export function refs(db: Firestore) {
     db.collection(path).withConverter(holding<T>());
 
   const collections = {
-    users: () => collection<StoredUser>('users'),
+    users: () => collection<User>('users'),
     bests: (uid: string) => collection<Best>(`users/${uid}/bests`),
     badges: (uid: string) => collection<Badge>(`users/${uid}/badges`),
     moves: () => collection<{ studentId: string; fromBatchId: string }>('moves'),
@@ -95,9 +94,12 @@ export async function read<T>(ref: DocumentReference<T>, tx?: Transaction): Prom
 }
 
 /** Those of the documents that exist, in order and in one round trip. */
-export async function readEach<T>(tx: Transaction, wanted: DocumentReference<T>[]): Promise<T[]> {
-  const snapshots = wanted.length > 0 ? await tx.getAll(...wanted) : [];
-  return snapshots.map((doc) => doc.data()).filter((data) => data !== undefined);
+export async function readEach<T extends DocumentData>(
+  tx: Transaction,
+  wanted: DocumentReference<T>[],
+): Promise<T[]> {
+  const dataOf = await readTogether(tx, wanted);
+  return wanted.map((ref) => dataOf(ref)).filter((data) => data !== undefined);
 }
 
 export async function readAll<T>(query: Query<T>, tx?: Transaction): Promise<T[]> {

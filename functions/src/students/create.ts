@@ -1,4 +1,5 @@
 import type { Batch } from '../../../src/domain/model/batch';
+import type { Enrollment } from '../../../src/domain/model/rollup';
 import { noProgress, type Student } from '../../../src/domain/model/user';
 import type { Context } from '../core/context';
 import { digest } from '../core/digest';
@@ -20,12 +21,13 @@ export function studentIdFor(...parts: (string | number)[]): string {
 
 /**
  * Makes accounts in a batch, all or none. A student who exists already is not made again, and gets
- * the password given.
+ * the password given. `onRoster` goes on each new student's roster row.
  */
 export async function createStudents(
   context: Context,
   batchId: string,
   newcomers: Newcomer[],
+  onRoster?: Partial<Enrollment>,
 ): Promise<Login[]> {
   if (newcomers.length === 0) return [];
   try {
@@ -33,7 +35,7 @@ export async function createStudents(
       ...newcomer,
       username: await openLogin(context, newcomer),
     }));
-    await enrol(context, batchId, logins);
+    await enrol(context, batchId, logins, onRoster);
     return logins;
   } catch (error) {
     await inPages(newcomers, ({ studentId }) => discardPendingLogins(context, studentId));
@@ -41,8 +43,13 @@ export async function createStudents(
   }
 }
 
-function enrol(context: Context, batchId: string, logins: Login[]): Promise<void> {
-  const { user, usernames } = refs(context.db);
+function enrol(
+  context: Context,
+  batchId: string,
+  logins: Login[],
+  onRoster?: Partial<Enrollment>,
+): Promise<void> {
+  const { enrollment, user, usernames } = refs(context.db);
   return takeSeats(context.db, batchId, async (tx, batch) => {
     // Needs no lock: whoever makes one of these students meanwhile also changes the batch.
     const found = await context.db.getAll(...logins.map(({ studentId }) => user(studentId)));
@@ -50,6 +57,7 @@ function enrol(context: Context, batchId: string, logins: Login[]): Promise<void
     for (const login of fresh) {
       const student = newStudent(context, login, batch);
       tx.set(user(student.id), beginStay(context, tx, student, batch));
+      if (onRoster) tx.set(enrollment(batchId, student.id), onRoster, { merge: true });
       tx.update(usernames().doc(login.username), { pendingSince: null });
     }
     return fresh.length;

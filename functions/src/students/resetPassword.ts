@@ -4,6 +4,7 @@ import { SECOND } from '../../../src/domain/calendar';
 import { refuseSignInsBefore } from '../accounts/signIns';
 import type { Handler } from '../core/context';
 import { requireOwnBatch } from '../core/guards';
+import { refs } from '../core/refs';
 import { childPassword } from './password';
 import { asMember, findStudent } from './roster';
 
@@ -22,5 +23,7 @@ export const resetStudentPassword: Handler<'resetStudentPassword'> = async (cont
   // reply waits that second out, and the new password then works as soon as it is known.
   const validAfter = Date.parse(tokensValidAfterTime) / SECOND + 1;
   await Promise.all([refuseSignInsBefore(context, studentId, validAfter), pause(SECOND)]);
+  // Otherwise an import that is run again would replace this password.
+  await refs(context.db).enrollment(batchId, studentId).update({ awaitingCard: false });
   return { username, password };
 };

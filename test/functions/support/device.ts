@@ -1,4 +1,4 @@
-import { deleteApp, initializeApp } from 'firebase/app';
+import { deleteApp, initializeApp, setLogLevel } from 'firebase/app';
 import { connectAuthEmulator, getAuth, signInWithEmailAndPassword } from 'firebase/auth';
 import { connectFirestoreEmulator, doc, getDoc, getFirestore } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
@@ -7,6 +7,9 @@ import { randomUUID } from 'node:crypto';
 import { loopback, projectId } from '../../../dev/ports';
 import { addressFor } from '../../../src/domain/text';
 import { ports } from '../../support/emulators';
+
+// The SDK would log each refusal that a test expects.
+setLogLevel('error');
 
 const apps = [];
 afterAll(() => Promise.all(apps.map(deleteApp)));
