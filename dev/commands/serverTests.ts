@@ -9,5 +9,6 @@ script(async () => {
     ports: portsFor('test'),
     functions: projects.includes('functions') ? 'built' : 'none',
   });
-  await run('jest', [...jestArgs, '--selectProjects', ...projects]);
+  // In band, because a test that runs the schedule would move on another file's repeats.
+  await run('jest', [...jestArgs, '--runInBand', '--selectProjects', ...projects]);
 });

@@ -16,9 +16,10 @@ const expoOptions = {
   env: {
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
+    // Headless, Expo neither announces itself on the network nor installs a debugger's window.
     EXPO_UNSTABLE_HEADLESS: '1',
-    // The root's tsconfig.json covers dev/. Expo would write a second one.
-    EXPO_NO_TYPESCRIPT_SETUP: '1',
+    // Headless also skips a check of the web packages, with a warning on every start.
+    EXPO_NO_WEB_SETUP: '0',
   },
 };
 
@@ -31,6 +32,12 @@ export async function startMetro(ports: Ports, reach: 'localhost' | 'lan'): Prom
   });
   metro.stdout?.pipe(process.stdout);
   while (!(await isAnswering(ports.app, '/status'))) await sleep(250);
+
+  // Metro bundles on the first request. Make it now, so that the printed address opens at once.
+  const origin = `http://${loopback}:${ports.app}`;
+  const page = await (await fetch(origin)).text();
+  const bundle = /<script src="([^"]+)"/.exec(page)?.[1];
+  if (bundle) await isAnswering(ports.app, bundle);
 }
 
 /** Everything that shapes the export. */

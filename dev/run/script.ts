@@ -37,6 +37,14 @@ export function script(body: () => Promise<void>): void {
   body().then(() => end(0), fail);
 }
 
+/** Which of these flags the command was given. Any other is refused. */
+export function flagsAmong<Flag extends string>(...known: Flag[]): Set<Flag> {
+  const given = process.argv.slice(2);
+  const unknown = given.find((flag) => !known.some((one) => one === flag));
+  if (unknown) throw new Problem(`Unknown option ${unknown}: try ${known.join(' or ')}.`);
+  return new Set(known.filter((flag) => given.includes(flag)));
+}
+
 export function untilInterrupted(): Promise<never> {
   return new Promise(() => {});
 }
