@@ -5,21 +5,21 @@ import { brandColors } from '../config/tokens';
 
 // Each rod's beads by height. Those pushed against the beam count, so the mark reads 1, 2, 8.
 const RODS = [
-  { x: 20, resting: [13], counted: [49] },
-  { x: 50, resting: [13], counted: [49, 65] },
-  { x: 80, resting: [], counted: [23, 49, 65, 81] },
+  { x: 22.5, resting: [13], counted: [47] },
+  { x: 50, resting: [13], counted: [47, 62] },
+  { x: 77.5, resting: [], counted: [25, 47, 62, 77] },
 ];
 
 function Beads({ which, color }: { which: 'resting' | 'counted'; color: string }) {
   const outlines = RODS.flatMap((rod) =>
-    rod[which].map((y) => `M${rod.x - 11} ${y}l7 -5.5h8l7 5.5l-7 5.5h-8z`),
+    rod[which].map((y) => `M${rod.x - 9} ${y}l4 -4h10l4 4l-4 4h-10z`),
   );
   return (
     <Path
       d={outlines.join('')}
       fill={color}
       stroke={color}
-      strokeWidth={4}
+      strokeWidth={6}
       strokeLinejoin="round"
     />
   );
@@ -33,7 +33,17 @@ export function Mark({ size }: { size: number }) {
         {RODS.map(({ x }) => (
           <Rect key={x} x={x - 1.5} y={1} width={3} height={98} rx={1.5} fill={brandColors.rod} />
         ))}
-        <Rect x={2} y={32.5} width={96} height={7} rx={3.5} fill={brandColors.onBrand} />
+        <Rect
+          x={2}
+          y={2}
+          width={96}
+          height={96}
+          rx={14}
+          fill="none"
+          stroke={brandColors.onBrand}
+          strokeWidth={4}
+        />
+        <Rect x={2} y={33} width={96} height={6} fill={brandColors.onBrand} />
         <Beads which="resting" color={brandColors.rod} />
         <Beads which="counted" color={brandColors.accent} />
       </Svg>

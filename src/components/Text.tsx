@@ -52,7 +52,8 @@ export function Text({
 
 const styles = StyleSheet.create({
   ...typeScale,
-  base: { flexShrink: 1 },
+  // Without `minWidth`, a browser lets one long word push out of its row.
+  base: { flexShrink: 1, minWidth: 0 },
   bold: { fontWeight: '700' },
   tabular: { fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },

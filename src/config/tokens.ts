@@ -137,7 +137,7 @@ export const sizes = {
   dialog: 440,
   form: 640,
   page: 1120,
-  rail: 104,
+  rail: 112,
 } as const;
 
 export const typeScale = {

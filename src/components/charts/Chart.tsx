@@ -1,6 +1,7 @@
 import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { typeScale } from '../../config/tokens';
 import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Row, Stack } from '../layout/Stack';
@@ -53,7 +54,7 @@ export function Chart({
   const summary = `${title}. ${figures.join(', ')}.`;
   return (
     <Card gap="sm">
-      <Row>
+      <Row style={styles.head}>
         <Stack gap="none" grow>
           <Text variant="strong">{title}</Text>
           {!!hint && (
@@ -87,4 +88,7 @@ export function Chart({
   );
 }
 
-const styles = StyleSheet.create({ plot: { justifyContent: 'center', overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  head: { minHeight: typeScale.figure.lineHeight },
+  plot: { justifyContent: 'center', overflow: 'hidden' },
+});

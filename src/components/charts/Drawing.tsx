@@ -1,12 +1,17 @@
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 
+import { DASH } from '../../domain/format';
 import { systemFont } from '../theme/systemFont';
 import { useTheme } from '../theme/ThemeProvider';
 import type { Plot } from './plot';
 
+// A few bars lie on their sides, since a phone is too narrow to name each under an upright one.
+const FEW_BARS = 6;
+
 /** The only file that imports the chart library, which is loaded when a chart is first shown. */
 export function Drawing({ kind, points, format, hue, max, width, height, summary }: Plot) {
   const { colors, hues } = useTheme();
+  const pointAt = (place: unknown) => points[Number(String(place).slice(1))];
   const shared = {
     // Placed by position, because two points may share a label.
     data: points.map(({ value }, index) => ({ place: `#${index}`, value })),
@@ -15,7 +20,7 @@ export function Drawing({ kind, points, format, hue, max, width, height, summary
     width,
     height,
     yDomain: max === undefined ? { min: 0, nice: true } : { min: 0, max },
-    formatXLabel: (place: unknown) => points[Number(String(place).slice(1))]?.label ?? '',
+    formatXLabel: (place: unknown) => pointAt(place)?.label ?? '',
     formatYLabel: format,
     showHorizontalGridLines: true,
     legend: false,
@@ -31,13 +36,24 @@ export function Drawing({ kind, points, format, hue, max, width, height, summary
       typography: { fontFamily: systemFont, axisLabelSize: 12 },
     },
   };
+  if (kind === 'bar' && points.length <= FEW_BARS) {
+    return (
+      <BarChart
+        {...shared}
+        orientation="horizontal"
+        labelStrategy="show"
+        barRadius={4}
+        barWidthRatio={0.6}
+        yTickCount={3}
+        formatXLabel={(place) => {
+          const { label = '', value = null } = pointAt(place) ?? {};
+          return `${label} ${value === null ? DASH : format(value)}`;
+        }}
+      />
+    );
+  }
   return kind === 'bar' ? (
-    <BarChart
-      {...shared}
-      barRadius={4}
-      barWidthRatio={0.6}
-      showValuesOnTopOfBars={width / points.length > 52}
-    />
+    <BarChart {...shared} barRadius={3} barWidthRatio={0.6} />
   ) : (
     <LineChart
       {...shared}

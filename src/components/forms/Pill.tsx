@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { radius, sizes, space } from '../../config/tokens';
 import { Icon } from '../Icon';
@@ -23,12 +23,20 @@ export function Pill({ option, role, shape, chosen, onPress, disabled, grow }: P
   const tone = chosen ? 'onBrand' : 'text';
   const tick = chosen ? 'checkbox' : 'square-outline';
   const icon = option.icon ?? (role === 'checkbox' ? tick : undefined);
+  // In a browser, Pressable answers the space bar only when its role is button.
+  const onKeyDown = (event: KeyboardEvent) => {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) onPress();
+  };
+  const off = disabled || option.disabled;
   return (
     <Touchable
       role={role}
       aria-checked={chosen}
       aria-label={option.spokenLabel ?? option.label}
-      disabled={disabled || option.disabled}
+      disabled={off}
+      {...(Platform.OS === 'web' && !off && { onKeyDown })}
       onPress={onPress}
       style={[styles.target, grow && styles.grow]}
     >

@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { radius, sizes, space, typeScale } from '../../config/tokens';
 import { Icon, type IconName } from '../Icon';
+import { systemFont } from '../theme/systemFont';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { useLayout } from '../theme/useLayout';
@@ -59,8 +60,10 @@ export function useTabLook() {
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.secondary,
     tabBarActiveBackgroundColor: colors.card,
-    tabBarLabelStyle: typeScale.caption,
+    tabBarLabelStyle: { ...typeScale.caption, fontFamily: systemFont },
     tabBarIconStyle: BEAD,
+    // Without the rail's usual margins, four tabs fit beside a phone that lies on its side.
+    tabBarItemStyle: { marginVertical: 0 },
     tabBarStyle: [
       { backgroundColor: colors.card, borderColor: colors.border },
       isWide

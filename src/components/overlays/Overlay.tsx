@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, space } from '../../config/tokens';
@@ -27,10 +27,14 @@ export function Overlay({ label, onClose, centred, maxWidth, children }: Props) 
       aria-label={label}
       onRequestClose={() => onClose()}
     >
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => onClose()}
+      {/* Not a Pressable, which a browser would focus ahead of the panel's own controls. */}
+      <View
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={(event) => {
+          // Or a browser would send the tap on to whatever the scrim was covering.
+          event.preventDefault();
+          onClose();
+        }}
         style={[StyleSheet.absoluteFill, styles.scrim]}
       />
       <KeyboardAvoidingView
@@ -64,7 +68,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children }: Props) 
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  scrim: { backgroundColor: colors.scrim, cursor: 'auto' },
+  scrim: { backgroundColor: colors.scrim },
   through: { flex: 1, pointerEvents: 'box-none' },
   middle: { alignItems: 'center', justifyContent: 'center', padding: space.xl },
   foot: { alignItems: 'center', justifyContent: 'flex-end' },
