@@ -1,0 +1,74 @@
+import type { Presentation } from '../../domain/model/question';
+import { describeDigits, styleNames } from '../../domain/questions/describe';
+import { adjusted, pacesFor, withStyle } from '../../domain/questions/formats';
+import { flashGrades, gradeOf, gradePlan } from '../../domain/questions/playback';
+import { Choice } from '../forms/Choice';
+import { Select } from '../forms/Select';
+import { Stack } from '../layout/Stack';
+import { PlanProblemNotice, type PlanProps } from './PlanProblemNotice';
+
+type Style = Presentation['style'];
+
+const gradeOptions = flashGrades.map(({ id, name, digits, rows, seconds }) => ({
+  value: id,
+  label: `${name} · ${describeDigits(digits)}, ${rows} in ${seconds} s`,
+}));
+
+/** Written, flash or dictation, and how fast. */
+export function PresentationEditor({
+  plan,
+  onChange,
+  among = ['written', 'flash', 'dictation'],
+}: PlanProps & { among?: readonly Style[] }) {
+  return (
+    <Stack gap="lg">
+      <Choice
+        label="Format"
+        fill
+        options={among.map((value) => ({ value, label: styleNames[value] }))}
+        value={plan.presentation.style}
+        onChange={(style) => onChange(withStyle(plan, style))}
+      />
+      <SpeedFields plan={plan} onChange={onChange} />
+    </Stack>
+  );
+}
+
+/** Nothing for a written drill. A flash grade sets the whole plan: sums, speed and time. */
+export function SpeedFields({ plan, onChange }: PlanProps) {
+  if (plan.presentation.style === 'written') return null;
+  const { style, msPerNumber } = plan.presentation;
+  const paces = [...new Set([...pacesFor(plan, style), msPerNumber])].sort((a, b) => b - a);
+
+  function chooseGrade(id: string) {
+    const grade = flashGrades.find((one) => one.id === id);
+    if (grade) onChange(gradePlan(grade));
+  }
+
+  return (
+    <>
+      <Select
+        label="Speed"
+        options={paces.map((value) => ({
+          value,
+          label: `${Math.round(value / 10) / 100} s for each number`,
+        }))}
+        value={msPerNumber}
+        onChange={(pace) =>
+          onChange(adjusted(plan, { presentation: { style, msPerNumber: pace } }))
+        }
+      />
+      {style === 'flash' && (
+        <Select
+          label="Grade"
+          placeholder="No grade"
+          hint="A grade sets the sums and the speed for you."
+          options={gradeOptions}
+          value={gradeOf(plan)?.id}
+          onChange={chooseGrade}
+        />
+      )}
+      <PlanProblemNotice plan={plan} onChange={onChange} fields={['presentation', 'msPerNumber']} />
+    </>
+  );
+}
