@@ -1,19 +1,14 @@
-import {
-  FieldValue,
-  type Firestore,
-  type PartialWithFieldValue,
-  type Transaction,
-} from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { dayOf, monthOf, weekOf } from '../../../src/domain/calendar';
+import { dayOf, weekOf } from '../../../src/domain/calendar';
 import type { Batch } from '../../../src/domain/model/batch';
-import type { Activity, StudentMonth } from '../../../src/domain/model/rollup';
-import type { DayKey } from '../../../src/domain/model/time';
+import type { Activity } from '../../../src/domain/model/rollup';
 import { milestonesOf, withAttempt } from '../../../src/domain/scoring/rollups';
 import { settingsKey } from '../../../src/domain/scoring/settingsKey';
 import { refs } from '../core/refs';
 import { boardShare } from './boardShare';
 import type { Marked } from './marked';
+import { fileDone, fileLine } from './months';
 import type { Place } from './placement';
 
 export function recordForStudent(
@@ -32,26 +27,6 @@ export function recordForStudent(
   }
 }
 
-/** Months are added to without being read, so a full one costs no more than an empty one. */
-function recordInMonths(db: Firestore, tx: Transaction, marked: Marked, batchId: string): void {
-  const { attempt, assigned, line } = marked;
-  const { studentId } = attempt;
-  const add = (day: DayKey, part: PartialWithFieldValue<Pick<StudentMonth, 'lines' | 'done'>>) => {
-    const month = monthOf(day);
-    tx.set(
-      refs(db).month(batchId, studentId, month),
-      { studentId, month, ...part },
-      { merge: true },
-    );
-  };
-  add(line.day, { lines: FieldValue.arrayUnion(line) });
-  if (assigned) {
-    const { task, result } = assigned;
-    const { correct, total } = result.best;
-    add(task.dueDay, { done: { [task.id]: { correct, total, late: result.late } } });
-  }
-}
-
 export function recordInBatch(
   db: Firestore,
   tx: Transaction,
@@ -60,7 +35,7 @@ export function recordInBatch(
   before: { batch: Batch; activity: Activity },
 ): void {
   const at = refs(db);
-  const { attempt, marks, after } = marked;
+  const { attempt, assigned, marks, after } = marked;
   const { studentId } = attempt;
   const { batchId } = place;
   const day = dayOf(attempt.finishedAt, before.batch.zone);
@@ -87,7 +62,9 @@ export function recordInBatch(
       freePoints,
     },
   });
-  recordInMonths(db, tx, { ...marked, line }, batchId);
+  const row = { batchId, studentId };
+  fileLine(db, tx, row, line);
+  if (assigned) fileDone(db, tx, row, assigned.task, assigned.result);
 }
 
 /** A batch that may not see the attempt still sees the streak and badges, which are the child's. */

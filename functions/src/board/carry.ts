@@ -5,7 +5,7 @@ import type { CarriedBoard } from '../../../src/domain/model/score';
 import type { Millis } from '../../../src/domain/model/time';
 import { addEvents, isAfter } from '../../../src/domain/scoring/board';
 import type { Context } from '../core/context';
-import { visitAll } from '../core/paging';
+import { inPages, throwAny } from '../core/paging';
 import { read, readAll, refs } from '../core/refs';
 
 /**
@@ -60,19 +60,33 @@ export async function carryBoard({ db, now }: Pick<Context, 'db' | 'now'>, batch
   while (await carryPage(db, batchId, now));
 }
 
-/** Carries the boards that have had events since the last complete run, and reads no other. */
+/**
+ * Carries the boards that have had events since the last run, and reads no other. A board that fails
+ * holds up no other, stays right, and is tried again after its next event.
+ */
 export async function carryBoards({ db, now }: Pick<Context, 'db' | 'now'>): Promise<void> {
   const at = refs(db);
-  let through = (await read(at.boardsCarried()))?.through ?? new Timestamp(0, 0);
+  const lastRun = await read(at.boardsCarried());
+  const settled = at
+    .allPointEvents()
+    .orderBy('createdAt')
+    .endAt(settledBy(now))
+    .limit(EVENTS_AT_ONCE);
   const seen = new Set<string>();
-  const fresh = at.allPointEvents().orderBy('createdAt').startAfter(through).endAt(settledBy(now));
+  const failures: unknown[] = [];
 
-  await visitAll(fresh, async (event) => {
-    const { batchId, createdAt } = event.data();
-    if (isAfter(createdAt, through)) through = createdAt;
-    if (seen.has(batchId)) return;
-    seen.add(batchId);
-    await carryBoard({ db, now }, batchId);
-  });
-  if (seen.size > 0) await at.boardsCarried().set({ through });
+  let page = settled.startAfter(lastRun?.through ?? new Timestamp(0, 0));
+  for (;;) {
+    const { docs } = await page.get();
+    const last = docs.at(-1);
+    if (!last) return throwAny(failures);
+    const batchIds = new Set(docs.map((doc) => doc.data().batchId).filter((id) => !seen.has(id)));
+    await inPages([...batchIds], async (batchId) => {
+      seen.add(batchId);
+      await carryBoard({ db, now }, batchId).catch((error: unknown) => failures.push(error));
+    });
+    // Saved for each page, so that a backlog too long for one run still shrinks.
+    await at.boardsCarried().set({ through: last.data().createdAt });
+    page = settled.startAfter(last);
+  }
 }
