@@ -84,6 +84,8 @@ export function lessonDrawer(shape: LessonShape, random: Random): () => number[]
   function choicesAt(row: number, rod: number, rowSoFar: number, plant?: Plant): number[] {
     if (rod === topRod) {
       const leads = leadsFor(rows - 1 - row);
+      // After a leading 9 a mixed sum may be able only to subtract, whatever the plant needs.
+      if (plant && row === 0 && operation === 'mixed') return leads.filter((lead) => lead < 9);
       return plant && row === 1 ? leads.filter((lead) => Math.sign(lead) === plant.sign) : leads;
     }
     const planted = plant?.rows[row]?.[rod - plant.rod];

@@ -129,8 +129,11 @@ function divisionSlips(quotient: number, steps: WorkedStep[]): Slip[] {
   });
 }
 
+/** Nobody swaps a zero to the front, so 12 is not a swap of 102. */
 const swaps = (answer: number, step: number) =>
-  wholeNumbers(0, digitCount(answer) - 2).map((place): Slip => {
-    const gap = digitAt(answer, place) - digitAt(answer, place + 1);
-    return { kind: 'digitsSwapped', step, error: 9 * gap * placeValue(place) };
-  });
+  wholeNumbers(0, digitCount(answer) - 2)
+    .map((place): Slip => {
+      const gap = digitAt(answer, place) - digitAt(answer, place + 1);
+      return { kind: 'digitsSwapped', step, error: 9 * gap * placeValue(place) };
+    })
+    .filter(({ error }) => digitCount(answer + error) === digitCount(answer));

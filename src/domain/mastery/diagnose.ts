@@ -1,6 +1,6 @@
 import { formulaIds, type FormulaId } from '../model/question';
 import { digitCount, sumOf } from '../questions/numbers';
-import { carelessHabits, cluesIn, FUMBLE_RATE, fumblingHabits, type Clues } from './clues';
+import { carelessHabits, cluesIn, fumblingHabits, type Clues } from './clues';
 import type { Evidence } from './evidence';
 
 /*
@@ -8,12 +8,14 @@ import type { Evidence } from './evidence';
  * this formula". Suspicion is the natural log of how much better the second one predicts them.
  */
 
+/** How often a child with a weak formula is taken to fumble it. */
+const FUMBLE_RATE = 0.55;
 /** Above this a formula is weak. */
-const WEAK = 3.2;
+const WEAK = 3.8;
 /** Each right answer takes off 0.8, so from this ceiling seven in a row clear any weakness. */
 const CEILING = WEAK + 5.5;
 /** However good the past, a new weakness shows within a few mistakes. */
-const FLOOR = -4;
+const FLOOR = -5;
 /** What a past weakness gives up against a present one, when both would explain the same answers. */
 const MENDED_HANDICAP = 2;
 const LEAST_MISTAKES = 2;
@@ -57,7 +59,7 @@ function suspicionOf(formula: FormulaId, observations: Observation[]) {
   const others = observations.filter(({ uses }) => !uses.has(formula));
   const carelessRate = carelessRates(others);
   const careless = carelessModel();
-  for (const { clues } of others) if (clues) careless(clues.careless);
+  for (const { clues } of others) if (clues) careless(clues);
   const fumbling = fumblingModel();
 
   let now = 0;
@@ -66,7 +68,7 @@ function suspicionOf(formula: FormulaId, observations: Observation[]) {
   for (const { uses, size, clues } of meetings) {
     let ratio = chanceOfNoFumble(uses.get(formula) ?? 1);
     if (clues) {
-      const ifCareless = careless(clues.careless);
+      const ifCareless = careless(clues);
       const ifFumbled = fumbling([...(clues.fumbled.get(formula) ?? []), ifCareless]);
       ratio += ((1 - ratio) * ifFumbled) / (carelessRate(size) * ifCareless);
     }
@@ -96,27 +98,38 @@ function carelessRates(observations: Observation[]): (size: number) => number {
   };
 }
 
-/** Takes a wrong answer's chance under each habit. Gives its chance for this child, and learns. */
-type Model = (chances: number[]) => number;
+/** The habits' shares, and last what they leave of 1. */
+function sharesOf(habits: { share: number }[]): number[] {
+  const shares = habits.map(({ share }) => share);
+  return [...shares, 1 - sumOf(shares)];
+}
 
 const blend = (weights: number[], chances: number[]) =>
-  sumOf(weights.map((weight, habit) => weight * (chances[habit] ?? 0))) / sumOf(weights);
+  weights.reduce((sum, weight, habit) => sum + weight * (chances[habit] ?? 0), 0) / sumOf(weights);
 
-/** Carelessness is any mix of habits, so each error is shared among those that could have made it. */
-function carelessModel(): Model {
-  let counts = carelessHabits.map(({ share }) => share * USUAL_WEIGHT.errors);
-  return (chances) => {
+/**
+ * Gives a wrong answer's chance for this child, then learns from it. Carelessness is any mix of
+ * habits, so each error is shared among those that could have made it.
+ */
+function carelessModel(): (clues: Clues) => number {
+  let counts = sharesOf(carelessHabits).map((share) => share * USUAL_WEIGHT.errors);
+  const timesOffBy = new Map<number, number>();
+  let errors = 0;
+  return ({ careless, offBy }) => {
+    const times = timesOffBy.get(offBy) ?? 0;
+    const chances = [...careless, times && times / (2 * errors)];
     const chance = blend(counts, chances);
-    const all = chance * sumOf(counts);
+    const all = chance * (USUAL_WEIGHT.errors + errors);
     counts = counts.map((count, habit) => count + (count * (chances[habit] ?? 0)) / all);
+    timesOffBy.set(offBy, times + 1);
+    errors++;
     return chance;
   };
 }
 
-/** A formula is fumbled mostly in one way, so belief gathers on one habit. */
-function fumblingModel(): Model {
-  const named = fumblingHabits.map(({ share }) => share);
-  const usual = [...named, 1 - sumOf(named)];
+/** The same for fumbles. A formula is fumbled mostly in one way, so belief gathers on one habit. */
+function fumblingModel(): (chances: number[]) => number {
+  const usual = sharesOf(fumblingHabits);
   let beliefs = usual;
   return (chances) => {
     const stray = (1 - STEADINESS) * blend(usual, chances);

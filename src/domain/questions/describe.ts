@@ -1,4 +1,5 @@
 import { formulaName } from '../abacus/formulas';
+import { plural } from '../format';
 import {
   operations,
   type DrillPlan,
@@ -6,7 +7,6 @@ import {
   type Operation,
   type Presentation,
   type QuestionSettings,
-  type Sum,
 } from '../model/question';
 import { isColumn } from './numbers';
 import { gradeOf } from './playback';
@@ -33,7 +33,7 @@ export const styleNames: Record<Presentation['style'], string> = {
   dictation: 'Dictation',
 };
 
-export const describeDigits = (digits: number) => (digits === 1 ? '1 digit' : `${digits} digits`);
+export const describeDigits = (digits: number) => plural(digits, 'digit');
 
 /** "Add · 2 digits · 3 rows", or "Multiply · 3 × 2 digits". */
 export function describeSettings(settings: QuestionSettings): string {
@@ -65,15 +65,4 @@ export function describePlan(plan: DrillPlan): string {
   if (!only || sections.length > 1) return `Paper · ${sections.length} sections`;
   if (presentation.style === 'written') return describeSettings(only);
   return `${styleNames[presentation.style]} · ${gradeOf(plan)?.name ?? describeSettings(only)}`;
-}
-
-/** "12 + 34 − 5", or "84 ÷ 7". */
-export function describeQuestion({ operator, operands }: Sum): string {
-  const signBefore = (operand: number) => {
-    if (!isColumn(operator)) return operationSigns[operator];
-    return operand < 0 ? operationSigns.subtract : operationSigns.add;
-  };
-  return operands
-    .map((operand, row) => (row === 0 ? operand : `${signBefore(operand)} ${Math.abs(operand)}`))
-    .join(' ');
 }

@@ -1,3 +1,4 @@
+import { formatNumber } from '../format';
 import type { DrillPlan } from '../model/question';
 import { sumOf } from './numbers';
 import { defaultSettings } from './presets';
@@ -91,7 +92,7 @@ export function dictationScript(operands: readonly number[], msPerNumber: number
   return operands.map((operand, row) => {
     const signChanged = Math.sign(operand) !== Math.sign(operands[row - 1] ?? 1);
     // Without the comma, voices read 1984 as a year and longer numbers digit by digit.
-    const number = String(Math.abs(operand)).replace(/\B(?=\d{3}$)/, ',');
+    const number = formatNumber(Math.abs(operand));
     const sign = operand < 0 ? 'minus' : 'plus';
     return { text: signChanged ? `${sign} ${number}` : number, speakAt: row * msPerNumber };
   });

@@ -1,3 +1,4 @@
+import { formatDuration } from '../format';
 import { limits } from '../limits';
 import { formulaIds, operations, type DrillPlan, type QuestionSettings } from '../model/question';
 import { describeDigits, styleNames } from './describe';
@@ -147,7 +148,7 @@ function timeProblem(plan: DrillPlan): PlanProblem | null {
   }
   const playingSec = Math.ceil(playingTimeMs(plan) / 1000);
   if (playingSec <= plan.timeLimitSec) return null;
-  const playing = `The numbers alone take ${playingSec} s to play.`;
+  const playing = `The numbers alone take ${formatDuration(playingSec)} to play.`;
   return playingSec > range.max
     ? { field, message: `${playing} Use fewer questions, fewer rows or a faster speed.` }
     : { field, message: `${playing} Allow more time.`, fix: limitedTo(comfortableTimeSec(plan)) };
