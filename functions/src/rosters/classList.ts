@@ -2,11 +2,11 @@ import { limits } from '../../../src/domain/limits';
 import type { ClassList, ListChoice } from '../../../src/domain/model/classList';
 import { studentHeadings } from '../../../src/domain/printing/csv';
 import { Refused } from '../core/refused';
-import { findTable, headsNames } from './headings';
-import { isListItem, isSentence } from './names';
+import { findTable } from './headings';
+import { isSentence } from './names';
 import { readingsOf } from './readings';
 import { filled, unreadableLetters, type Row, type Sheet } from './sheet';
-import { takeAsWritten, takeNames, type Taken } from './takeNames';
+import { fitsBatch, takeAsWritten, takeNames, type Taken } from './takeNames';
 
 type SheetList = Omit<ClassList, 'sheets' | 'sheet'>;
 
@@ -22,7 +22,8 @@ function isProse(rows: Row[], { students, skipped }: Taken): boolean {
     .map((row) => filled(row).join(' '))
     .filter(isSentence);
   const names = students.map(({ displayName }) => displayName);
-  return sentences.join('').length > Math.max(120, 4 * names.join('').length);
+  const outweigh = sentences.join('').length > Math.max(120, 4 * names.join('').length);
+  return outweigh && sentences.length >= names.length;
 }
 
 const isLegible = ({ students, skipped }: Taken) =>
@@ -39,8 +40,7 @@ function listOn({ rows }: Sheet, chosen?: number): SheetList | null {
   if (!reading) return null;
   const taken = takeNames(table, reading);
 
-  const marked = table.labels.some(headsNames) || rows.some((row) => filled(row).some(isListItem));
-  if (!marked && isProse(rows, taken)) return null;
+  if (isProse(rows, taken)) return null;
 
   const top = { ...table, body: table.body.slice(0, SAMPLE_ROWS) };
   return {
@@ -55,8 +55,6 @@ function listOn({ rows }: Sheet, chosen?: number): SheetList | null {
     unclear: unclear && chosen === undefined,
   };
 }
-
-const fitsBatch = ({ students }: SheetList) => students.length <= limits.studentsInBatch;
 
 /** Finds the children among the sheets, or refuses with what the teacher can do about it. */
 export function classListOf(all: Sheet[], choice: ListChoice): ClassList {
@@ -86,7 +84,7 @@ export function classListOf(all: Sheet[], choice: ListChoice): ClassList {
   if (!fitsBatch(list)) {
     throw new Refused(
       'batch-full',
-      `That list has ${list.students.length} names, and a batch holds up to ${limits.studentsInBatch} students.`,
+      `That list has more than ${limits.studentsInBatch} names, which is the most that a batch holds. Split it by class.`,
     );
   }
 

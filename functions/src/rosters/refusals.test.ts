@@ -28,7 +28,7 @@ test.each([
   ['too large unpacked', understated, 'file-too-large', /unpacked/],
   ['a cell in the far corner', () => workbookOf({ Class: `${oneChild}<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>` }), 'file-too-large', /rows or columns/],
   ['endless lines', () => 'a\n'.repeat(400_000), 'file-too-large', /rows or columns/],
-  ['501 names', () => 'Om Rao\n'.repeat(501), 'batch-full', /501 names/],
+  ['501 names', () => 'Om Rao\n'.repeat(501), 'batch-full', /more than 500 names/],
   ['a PDF', () => '%PDF-1.7\nOm Rao', 'not-a-list', /PDF/],
   ['a picture', () => bytes('\xff\xd8\xff\xe0\0\x10JFIF'), 'not-a-list', /picture/],
   ['an old workbook', () => bytes('\xd0\xcf\x11\xe0\xa1\xb1'), 'not-a-list', /Save it as .*xlsx/],

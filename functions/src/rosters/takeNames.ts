@@ -1,12 +1,15 @@
+import { limits } from '../../../src/domain/limits';
 import type { ClassList, SkipReason } from '../../../src/domain/model/classList';
 import { unguarded } from '../../../src/domain/printing/csv';
 import { nameProblem } from '../../../src/domain/text';
 import type { Table } from './headings';
 import { isListItem, nameIn, objectionTo } from './names';
 import type { Reading } from './readings';
-import { filled, shareOf, type Row } from './sheet';
+import { filled, type Row } from './sheet';
 
 export type Taken = Pick<ClassList, 'students' | 'skipped'>;
+
+export const fitsBatch = ({ students }: Taken) => students.length <= limits.studentsInBatch;
 
 const isCounted = (row: Row) => {
   const [start = '', next] = filled(row);
@@ -16,18 +19,23 @@ const isCounted = (row: Row) => {
 /** In a numbered list, what stands before the first number or apart after the last is no child. */
 function aroundNumbering({ labels, body }: Table): Set<Row> {
   const counted = body.filter(isCounted);
-  const names = body.filter((row) => filled(row).some((cell) => !objectionTo(cell)));
+  const loose = body.filter((row) => filled(row).length === 1 && !isCounted(row));
   const [first] = counted;
   const last = counted.at(-1);
-  if (!first || !last || first === last || shareOf(names, isCounted) < 0.5) return new Set();
+  if (!first || !last || first === last) return new Set();
+  const names = new Set(
+    loose.filter((row) => !filled(row).some(objectionTo)).map(({ number }) => number),
+  );
+  if (names.size > counted.length) return new Set();
 
   // A name added straight under the last number belongs to the list.
   let end = last.number;
-  while (names.some(({ number }) => number === end + 1)) end += 1;
+  while (names.has(end + 1)) end += 1;
   const start = labels.length > 0 ? 0 : first.number;
-  return new Set(body.filter((row) => (row.number < start || row.number > end) && filled(row).length === 1));
+  return new Set(loose.filter(({ number }) => number < start || number > end));
 }
 
+/** Stops one name past what a batch can hold, since such a list is refused. */
 export function takeNames(table: Table, reading: Reading): Taken {
   const taken: Taken = { students: [], skipped: [] };
   const skip = (row: Row, reason: SkipReason, text = filled(row).slice(0, 4).join(', ')) =>
@@ -37,6 +45,7 @@ export function takeNames(table: Table, reading: Reading): Taken {
   for (const row of table.above) skip(row, 'heading');
   for (const [place, columns] of reading.children.entries()) {
     for (const row of table.body) {
+      if (!fitsBatch(taken)) return taken;
       const cells = columns.map((column) => unguarded(row.cells[column] ?? ''));
       const cell = cells.filter((part) => /[^-–.]/.test(part)).join(' ');
       const total = objectionTo(filled(row)[0] ?? '') === 'total';

@@ -65,7 +65,7 @@ export const words = {
   total: setOf('total totals subtotal count average strength summe gesamt итого всего कुल المجموع 合计'),
   greeting: setOf(
     'hello hey dear thanks thank thx regards please pls kindly morning afternoon evening namaste',
-    'okay omitted deleted sent',
+    'warmly sincerely okay omitted deleted sent',
   ),
   /** Marks a sentence, when written in lower case among other words. */
   grammar: setOf(
