@@ -28,7 +28,10 @@ export function workbookOf(sheets: Record<string, Cell[][] | string>): Uint8Arra
     (_, at) => `<Relationship Id="r${at}" Type="${schema}/worksheet" Target="sheet${at}.xml"/>`,
   );
   const parts = [
-    ['xl/workbook.xml', `<workbook xmlns:r="${schema}"><sheets>${listed.join('')}</sheets></workbook>`],
+    [
+      'xl/workbook.xml',
+      `<workbook xmlns:r="${schema}"><sheets>${listed.join('')}</sheets></workbook>`,
+    ],
     ['xl/_rels/workbook.xml.rels', `<Relationships>${links.join('')}</Relationships>`],
     ...entries.map(([, rows], at) => [
       `xl/sheet${at}.xml`,

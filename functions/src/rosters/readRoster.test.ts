@@ -35,9 +35,14 @@ describe('the same children come from', () => {
       'a cell over two lines': `Name,Address\n${lines((name) => `${name},"1 Hill Rd,\nPune"`)}`,
       'titles and a footer': `Sunrise Academy,,,\nStudent list,,,\nTeacher name:,Mrs Rao,,\n,,,\n${register(',')}\n,,,\nTotal,,5,\n,,Class teacher: Mrs Rao,`,
       'a title and a total in one column': `Level 2 (Saturday)\n\n${lines((name) => name)}\nTotal: 5`,
-      'a heading repeated on each page': register(',').replace('\n3,', "\nNo,Father's name,Name,Phone\n3,"),
+      'a heading repeated on each page': register(',').replace(
+        '\n3,',
+        "\nNo,Father's name,Name,Phone\n3,",
+      ),
       'empty columns and formatted rows': `,Name,,\n${lines((name) => `,${name},,`)}${'\n,,,'.repeat(50_000)}`,
-      'no heading, with other columns': lines((name, n) => `${n},Sunflower,${name},F,2020-01-0${n}`),
+      'no heading, with other columns': lines(
+        (name, n) => `${n},Sunflower,${name},F,2020-01-0${n}`,
+      ),
       'a missing roll number': lines((name, n) => `${n > 1 ? n : 'n/a'},${name},7`),
       'a heading in words we do not know': `Sıra;Çocuk;Yaş\n${lines((name, n) => `${n};${name};7`)}`,
       'an unknown heading beside a parent': `Mum,Little one\n${lines((name, n, parent) => `${parent},${name}`)}`,
@@ -49,9 +54,17 @@ describe('the same children come from', () => {
       'headings on two rows': `Parent,,Student,\nFirst name,Last name,First name,Last name\n${lines((name, n, parent) => `${parent} ${name}`.replaceAll(' ', ','))}`,
       'family name first': `Name,Age\n${lines((name, n, parent, [first, last]) => `"${last}, ${first}",7`)}`,
       'family name first, typed under a heading': `Name\n${lines((name, n, parent, [first, last]) => `${last}, ${first}`)}`,
-      'every kind of numbering': lines((name, n) => ['1.', '2) ', '(3) ', '4 - ', '5️⃣ '][n - 1] + name),
-      'bullets, bold and ticks': lines((name, n) => [`• ${name}`, `- ${name} ✅`, `* *${name}*`, `-${name},`, `👉 ${name}`][n - 1]),
-      'notes after the names': lines((name, n) => name + [' - 98765 43210', ' (7 yrs)', ' d/o Eva Müller', ' +91 9876543210', ', age 6'][n - 1]),
+      'every kind of numbering': lines(
+        (name, n) => ['1.', '2) ', '(3) ', '4 - ', '5️⃣ '][n - 1] + name,
+      ),
+      'bullets, bold and ticks': lines(
+        (name, n) => [`• ${name}`, `- ${name} ✅`, `* *${name}*`, `-${name},`, `👉 ${name}`][n - 1],
+      ),
+      'notes after the names': lines(
+        (name, n) =>
+          name +
+          [' - 98765 43210', ' (7 yrs)', ' d/o Eva Müller', ' +91 9876543210', ', age 6'][n - 1],
+      ),
       'a chat message': `Good morning ma'am, here is the list 🙏\n*Little Stars*\n${lines((name, n) => `${n}. ${name}`)}\n\nThanks\nAsha Rao`,
       'copied chat messages': lines((name, n) => `[07/01/27, 10:1${n}] Asha Rao: ${name}`),
       'an exported chat': lines((name, n) => `07/01/2027, 10:1${n} am - +91 98765 43210: ${name}`),
@@ -61,7 +74,12 @@ describe('the same children come from', () => {
       'a sentence': `Hi!\nThe new children are: ${children.slice(0, 4).join(', ')} and ${children[4]}.`,
       'a workbook': workbookOf({
         Cover: [['Sunrise Academy'], ['Pune']],
-        Class: [['Level 2'], [], [null, 'Roll no', 'Student name', 'Mother'], ...children.map((name, at) => [null, at + 1, name, parents[at]])],
+        Class: [
+          ['Level 2'],
+          [],
+          [null, 'Roll no', 'Student name', 'Mother'],
+          ...children.map((name, at) => [null, at + 1, name, parents[at]]),
+        ],
       }),
     }),
   )('%s', async (_, content) => {
@@ -72,7 +90,10 @@ describe('the same children come from', () => {
 });
 
 test.each([
-  ['क्रमांक,पिता का नाम,छात्र का नाम\n१,राज शर्मा,रिया शर्मा\n२,अमित वर्मा,ओम वर्मा', ['रिया शर्मा', 'ओम वर्मा']],
+  [
+    'क्रमांक,पिता का नाम,छात्र का नाम\n१,राज शर्मा,रिया शर्मा\n२,अमित वर्मा,ओम वर्मा',
+    ['रिया शर्मा', 'ओम वर्मा'],
+  ],
   ['اسم الأب،اسم الطالب\nعلي حسن،محمد علي\nخالد عمر،فاطمة خالد', ['محمد علي', 'فاطمة خالد']],
   ['王小明、李华、张伟', ['王小明', '李华', '张伟']],
   ['姓,名\n山田,太郎\n佐藤,花子', ['山田 太郎', '佐藤 花子']],
@@ -98,7 +119,9 @@ test('a quotation mark that never closes swallows nobody', async () => {
 
 test('says what it skipped, where and why', async () => {
   const long = 'Na'.repeat(31);
-  const list = await read(`Level 2\n\nNo,Name\n1,Om\n2,\n3,${long}\n4,Jos\ufffd\n5,Al\n6,Bo\nTotal,6`);
+  const list = await read(
+    `Level 2\n\nNo,Name\n1,Om\n2,\n3,${long}\n4,Jos\ufffd\n5,Al\n6,Bo\nTotal,6`,
+  );
   expect(namesOf(list)).toEqual(['Om', 'Al', 'Bo']);
   expect(list.skipped).toEqual([
     { row: 1, text: 'Level 2', reason: 'heading' },
@@ -124,7 +147,11 @@ describe('asks', () => {
 
   test.each([
     ['halves of a name', lines((name) => name.replace(' ', '\t')), children],
-    ['typed "Family, Given"', lines((name, n, parent, [first, last]) => `${last}, ${first}`), children],
+    [
+      'typed "Family, Given"',
+      lines((name, n, parent, [first, last]) => `${last}, ${first}`),
+      children,
+    ],
     ['a register in two halves', 'No,Name,No,Name\n1,Om,3,Al\n2,Bo,,', ['Om', 'Bo', 'Al']],
   ])('about %s, and suggests the likely reading', async (_, content, expected) => {
     const list = await read(content);
@@ -149,7 +176,15 @@ test('offers each sheet that holds names', async () => {
 });
 
 test('any text gives usable names or a named refusal', async () => {
-  const piece = fc.constantFrom(...',;\t\n\n"\' :(-*'.split(''), 'Name', 'Om', 'Al Bo', '1.', 'रिया', '😀');
+  const piece = fc.constantFrom(
+    ...',;\t\n\n"\' :(-*'.split(''),
+    'Name',
+    'Om',
+    'Al Bo',
+    '1.',
+    'रिया',
+    '😀',
+  );
   await fc.assert(
     fc.asyncProperty(fc.array(piece, { maxLength: 60, size: 'max' }), async (pieces) => {
       const result = await names(pieces.join('')).catch((error) => error.refusal ?? error);

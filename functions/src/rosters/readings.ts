@@ -135,7 +135,11 @@ function withTurned(reading: Reading, columns: Column[]): Reading[] {
   });
   const turned = way('given name first', givenNameFirst);
   if (share <= 0.5) return [way('as written'), turned];
-  return [turned, way('as written'), way('up to the comma', (name) => name.replace(/(?<=.),.*/, ''))];
+  return [
+    turned,
+    way('as written'),
+    way('up to the comma', (name) => name.replace(/(?<=.),.*/, '')),
+  ];
 }
 
 /** Every sensible reading of the table, likeliest first. */
@@ -156,5 +160,8 @@ export function readingsOf(table: Table): { readings: Reading[]; unclear: boolea
   const distinct = new Map(all.map((reading) => [JSON.stringify(reading.children), reading]));
   const readings = [...distinct.values()].flatMap((reading) => withTurned(reading, columns));
   const rewrittenOnAGuess = table.labels.length === 0 && !!readings[0]?.rewrite;
-  return { readings: readings.slice(0, MOST_READINGS), unclear: guess.unclear || rewrittenOnAGuess };
+  return {
+    readings: readings.slice(0, MOST_READINGS),
+    unclear: guess.unclear || rewrittenOnAGuess,
+  };
 }

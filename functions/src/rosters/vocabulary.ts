@@ -62,7 +62,9 @@ export const words = {
     'girls printed generated exported updated created prepared report signature confidential',
     'liste lista klasse classe clase список класс कक्षा सूची विद्यालय',
   ),
-  total: setOf('total totals subtotal count average strength summe gesamt итого всего कुल المجموع 合计'),
+  total: setOf(
+    'total totals subtotal count average strength summe gesamt итого всего कुल المجموع 合计',
+  ),
   greeting: setOf(
     'hello hey dear thanks thank thx regards please pls kindly morning afternoon evening namaste',
     'warmly sincerely okay omitted deleted sent',
