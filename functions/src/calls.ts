@@ -15,6 +15,8 @@ import { renewJoinCode } from './batches/codes';
 import { createBatch, updateBatch } from './batches/settings';
 import type { CallContext, Handler } from './core/context';
 import { Refused } from './core/refused';
+import { confirmCards, importStudents } from './rosters/importStudents';
+import { previewRoster } from './rosters/previewRoster';
 import { joinAnotherBatch, joinBatch } from './students/join';
 import { resetStudentPassword } from './students/resetPassword';
 import { moveStudent, removeStudent, renameStudent } from './students/roster';
@@ -39,6 +41,10 @@ const handlers: { [Name in CallName]?: Handler<Name> } = {
   removeStudent,
   moveStudent,
   resetStudentPassword,
+
+  previewRoster,
+  importStudents,
+  confirmCards,
 
   publishTask,
   closeTask,

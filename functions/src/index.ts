@@ -20,6 +20,11 @@ export const removeStudent = callable('removeStudent');
 export const moveStudent = callable('moveStudent', unhurried);
 export const resetStudentPassword = callable('resetStudentPassword');
 
+export const previewRoster = callable('previewRoster', { memory: '512MiB' });
+export const importStudents = callable('importStudents');
+export const confirmCards = callable('confirmCards');
+export { readRoster } from './rosters/readRoster';
+
 export const publishTask = callable('publishTask');
 export const closeTask = callable('closeTask', unhurried);
 export const submitAttempt = callable('submitAttempt');

@@ -37,7 +37,7 @@ function nameKey(name: string): string {
     .join(' ');
 }
 
-/** The roster by name, for handing out places to the names of a list in turn. */
+/** Looks up the children of one name, with counters for handing out their places in turn. */
 export function namesakesIn<Row extends RosterRow>(roster: Row[]) {
   const groups = new Map<string, { enrolled: Row[]; matched: number; added: number }>();
   const groupOf = (name: string) => {

@@ -71,6 +71,8 @@ export function refs(db: Firestore) {
     user: (uid: string) => collections.users().doc(uid),
     batch: (batchId: string) => collections.batches().doc(batchId),
     batchCode: (batchId: string) => collection<JoinCode>(`batches/${batchId}/private`).doc('code'),
+    importLock: (batchId: string) =>
+      collection<{ until: Millis }>(`batches/${batchId}/locks`).doc('import'),
     board: (batchId: string) => collection<CarriedBoard>(`batches/${batchId}/board`).doc('carried'),
     boardsCarried: () => collection<{ through: CommitTime }>('schedule').doc('boards'),
     enrollment: (batchId: string, uid: string) => collections.enrollments(batchId).doc(uid),
