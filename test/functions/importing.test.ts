@@ -17,7 +17,9 @@ async function school(joined = []) {
   const call = (name, request, circumstances?) =>
     make.call(teacher, name, { batchId: batch.id, ...request }, circumstances);
   const roster = async () =>
-    (await docs.enrollments(batch.id).where('active', '==', true).get()).docs.map((doc) => doc.data());
+    (await docs.enrollments(batch.id).where('active', '==', true).get()).docs.map((doc) =>
+      doc.data(),
+    );
   const wanted = async (names) => {
     const listed = names.map((name) => (name.add ? name : { displayName: name }));
     const { cardless, newcomers } = planImport(listed, await roster());
@@ -36,7 +38,12 @@ async function school(joined = []) {
 
 test('a preview reads a file or pasted text, and stores none of it', async () => {
   const { call } = await school();
-  const file = workbookOf({ Class: [['Name', 'Father'], ['Unstored Zoë', 'Unstored Raj']] });
+  const file = workbookOf({
+    Class: [
+      ['Name', 'Father'],
+      ['Unstored Zoë', 'Unstored Raj'],
+    ],
+  });
   const sources = [
     { fileName: 'class.xlsx', base64: Buffer.from(file).toString('base64') },
     { text: '1. Unstored Zoë' },
@@ -51,10 +58,18 @@ test('each card signs its own child in, and no password is stored', async () => 
   const { add, roster, batch } = await school();
   const cards = await add(['Riya Sharma', 'Riya Sharma', 'रिया', '=1+1']);
 
-  expect(cards.map(({ displayName }) => displayName)).toEqual(['Riya Sharma', 'Riya Sharma', 'रिया', '=1+1']);
+  expect(cards.map(({ displayName }) => displayName)).toEqual([
+    'Riya Sharma',
+    'Riya Sharma',
+    'रिया',
+    '=1+1',
+  ]);
   const uids = await Promise.all(cards.map(signIn));
   expect(uids.sort()).toEqual((await roster()).map(({ studentId }) => studentId).sort());
-  expect((await docs.user(uids[0]).get()).data()).toMatchObject({ role: 'student', batchIds: [batch.id] });
+  expect((await docs.user(uids[0]).get()).data()).toMatchObject({
+    role: 'student',
+    batchIds: [batch.id],
+  });
   expect(await documentsMentioning(...cards.map(({ password }) => password))).toEqual({});
 });
 
@@ -67,7 +82,13 @@ test('run again, it makes nobody twice and replaces only the cards never shown',
   const fresh = await add(['al cole', 'Rao, Om', 'Mia Chen', 'Mia Chen', 'Dev Patel']);
 
   expect(namesOf(fresh)).toEqual(['Dev Patel', 'Mia Chen', 'Mia Chen']);
-  expect(namesOf(await roster())).toEqual(['Al Cole', 'Dev Patel', 'Mia Chen', 'Mia Chen', 'Om Rao']);
+  expect(namesOf(await roster())).toEqual([
+    'Al Cole',
+    'Dev Patel',
+    'Mia Chen',
+    'Mia Chen',
+    'Om Rao',
+  ]);
   expect(new Set(await Promise.all([...students, ...shown, ...fresh].map(signIn))).size).toBe(5);
   await expect(signIn(lost[0])).rejects.toMatchObject({ code: 'auth/wrong-password' });
 });
@@ -98,7 +119,9 @@ test('a call cut short adds nobody, and a dead one holds the batch for a minute'
   const { teacher, batch, call, wanted, roster } = await school();
   const students = await wanted(['Om Rao', 'Mia Chen', 'Al Cole']);
   const context = { ...make.context(teacher), auth: failing(auth, 'createUser', 3) };
-  await expect(runCall('importStudents', context, { batchId: batch.id, students })).rejects.toThrow('Interrupted');
+  await expect(runCall('importStudents', context, { batchId: batch.id, students })).rejects.toThrow(
+    'Interrupted',
+  );
   expect(await roster()).toEqual([]);
 
   const until = Date.now() + MINUTE;
@@ -117,7 +140,9 @@ test("only the batch's own teacher may use these calls", async () => {
   };
   const outsiders = [await make.teacher(), students[0], null];
   for (const [name, request] of Object.entries(requests)) {
-    const outcomes = outsiders.map((who) => outcomeOf(make.call(who, name, { batchId: batch.id, ...request })));
+    const outcomes = outsiders.map((who) =>
+      outcomeOf(make.call(who, name, { batchId: batch.id, ...request })),
+    );
     expect(await Promise.all(outcomes)).toEqual(['not-allowed', 'not-allowed', 'signed-out']);
   }
 
