@@ -88,13 +88,19 @@ describe('joinBatch', () => {
     expect(await device().signIn(username, 'papaya77')).toBe(studentId);
   });
 
-  it('lets 30 children of one name join at once', async () => {
+  it('lets 30 children of one name join at once, and then a second batch', async () => {
     const { batch } = await classOf();
     const replies = await Promise.all(Array.from({ length: 30 }, () => join(requestFor(batch))));
 
     expect(new Set(replies.map(({ username }) => username)).size).toBe(30);
     expect(Object.keys((await read(docs.board(batch.id))).names)).toHaveLength(30);
     expect(await countOf(batch)).toBe(30);
+
+    const { batch: second } = await classOf();
+    await Promise.all(
+      replies.map(({ studentId: uid }) => make.call({ uid }, 'joinAnotherBatch', second)),
+    );
+    expect(await countOf(second)).toBe(30);
   });
 
   it('gives the last two seats to two of six, and leaves nothing of the rest', async () => {

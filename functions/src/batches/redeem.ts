@@ -8,6 +8,7 @@ import { visitAll } from '../core/paging';
 import { read, refs } from '../core/refs';
 import { Refused } from '../core/refused';
 import { couldBeCode } from './codes';
+import { networkOf } from './network';
 
 const WINDOW = 15 * MINUTE;
 
@@ -25,7 +26,9 @@ export async function redeemCode(
   if (!couldBeCode(code)) throw new Refused('code-not-found');
 
   const expiresAt = now - (now % WINDOW) + WINDOW;
-  const guesses = refs(db).wrongGuesses().doc(digest(caller.address, expiresAt));
+  const guesses = refs(db)
+    .wrongGuesses()
+    .doc(digest(networkOf(caller.address), expiresAt));
   const [wrong, claim] = await Promise.all([read(guesses), read(refs(db).joinCodes().doc(code))]);
   if (wrong && wrong.codes.length >= MOST_WRONG_CODES) throw new Refused('too-many-tries');
 

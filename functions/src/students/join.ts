@@ -1,6 +1,7 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { HOUR } from '../../../src/domain/calendar';
+import { fileEarlierTasks } from '../attempts/months';
 import { redeemCode } from '../batches/redeem';
 import type { Handler } from '../core/context';
 import { requireStudent } from '../core/guards';
@@ -46,6 +47,7 @@ export const joinAnotherBatch: Handler<'joinAnotherBatch'> = async (context, { c
         tx.update(task.ref, { audience: FieldValue.arrayUnion(studentId) });
       }
     }
+    await fileEarlierTasks(context, tx, { batchId, studentId });
     tx.set(user(studentId), beginStay(context, tx, student, batch, earlier));
     return 1;
   });
