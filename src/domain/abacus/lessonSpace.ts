@@ -1,3 +1,4 @@
+import { limits } from '../limits';
 import type { FormulaId, Lesson } from '../model/question';
 import { wholeNumbers, type ColumnOperation } from '../questions/numbers';
 import { amountOf } from './formulas';
@@ -49,7 +50,8 @@ export const possibleSteps = DIGITS.flatMap((shown) =>
 );
 export const stepIndex = (shown: number, amount: number) => shown * 19 + amount + 9;
 
-const stateKey = (value: number, rowsLeft: number) => value * 100 + rowsLeft;
+export const stateKey = (value: number, rowsLeft: number, needsFocus: boolean) =>
+  2 * (value * (limits.rows.max + 1) + rowsLeft) + (needsFocus ? 1 : 0);
 
 export function lessonSpace({ operation, rows, lesson }: LessonShape): LessonSpace {
   const focus = lesson.focus.filter(
@@ -74,7 +76,7 @@ export function lessonSpace({ operation, rows, lesson }: LessonShape): LessonSpa
   const counted = new Map<number, number>();
   function endings(head: number, rowsLeft: number, needsFocus: boolean): number {
     if (rowsLeft === 0) return needsFocus ? 0 : 1;
-    const key = 2 * stateKey(head, rowsLeft) + (needsFocus ? 1 : 0);
+    const key = stateKey(head, rowsLeft, needsFocus);
     let count = counted.get(key);
     if (count !== undefined) return count;
     count = 0;
@@ -90,7 +92,7 @@ export function lessonSpace({ operation, rows, lesson }: LessonShape): LessonSpa
   const searched = new Map<number, boolean>();
   function reachesFocus(total: number, rowsLeft: number): boolean {
     if (rowsLeft === 0) return false;
-    const key = stateKey(total, rowsLeft);
+    const key = stateKey(total, rowsLeft, true);
     const reaches =
       searched.get(key) ??
       leadsFor(rowsLeft - 1).some((lead) => keepsFocusInReach(total, rowsLeft - 1, 1, lead));

@@ -2,7 +2,8 @@ import type { FormulaId } from '../model/question';
 import { placeValue, wholeNumbers } from '../questions/numbers';
 import { mixesSigns } from '../questions/plain';
 import type { Random } from '../questions/random';
-import { lessonSpace, possibleSteps, stepIndex, type LessonShape } from './lessonSpace';
+import { lessonSpace, possibleSteps, stateKey, stepIndex, type LessonShape } from './lessonSpace';
+import { spillsOver } from './soroban';
 
 /** How much likelier a focus step is than another, before the sum has one and after. */
 const FOCUS_PULL = { wanted: 8, met: 2 };
@@ -12,6 +13,7 @@ const FREE_TRIES = 4;
 
 const PLUS_DIGITS = wholeNumbers(0, 9);
 const MINUS_DIGITS = wholeNumbers(-9, 0);
+const digitsOfSign = (sign: number) => (sign > 0 ? PLUS_DIGITS : MINUS_DIGITS);
 
 /**
  * Left to chance, big friend +9 comes up eight times as often as combination +9, which only one rod
@@ -57,54 +59,96 @@ export function lessonDrawer(shape: LessonShape, random: Random): () => number[]
     (shown) => 0.5 + leadsFor(0).filter((amount) => judge(10 + shown, amount) !== 'barred').length,
   );
 
-  function oddsOf(
-    choices: number[],
-    total: number,
-    rowsAfter: number,
-    rod: number,
-    needsFocus: boolean,
-  ) {
-    const unit = placeValue(rod);
-    const value = Math.floor(total / unit);
-    return choices.map((amount) => {
-      const verdict = judge(value, amount);
-      if (verdict === 'barred') return 0;
-      if (digits === 2 && needsFocus && !keepsFocusInReach(total, rowsAfter, rod, amount)) return 0;
-
-      const head = Math.floor((total + amount * unit) / headUnit);
-      let odds = endings(head, rowsAfter, digits === 1 && needsFocus && verdict !== 'focus');
-      odds *= stepOdds[stepIndex(value % 10, amount)] ?? 1;
-      if (rod < topRod && rowsAfter > 0) odds *= roomAt[(value + amount) % 10] ?? 1;
-      if (digits > 1 && verdict === 'focus')
-        odds *= needsFocus ? FOCUS_PULL.wanted : FOCUS_PULL.met;
-      return odds;
-    });
+  function stepOddsOn(value: number, amount: number, needsFocus: boolean): number {
+    const verdict = judge(value, amount);
+    if (verdict === 'barred') return 0;
+    const odds = stepOdds[stepIndex(value % 10, amount)] ?? 1;
+    // At one digit the count of endings already steers to the focus.
+    if (verdict !== 'focus' || digits === 1) return odds;
+    return odds * (needsFocus ? FOCUS_PULL.wanted : FOCUS_PULL.met);
   }
 
-  function choicesAt(row: number, rod: number, rowSoFar: number, plant?: Plant): number[] {
-    if (rod === topRod) {
-      const leads = leadsFor(rows - 1 - row);
-      // After a leading 9 a mixed sum may be able only to subtract, whatever the plant needs.
-      if (plant && row === 0 && operation === 'mixed') return leads.filter((lead) => lead < 9);
-      return plant && row === 1 ? leads.filter((lead) => Math.sign(lead) === plant.sign) : leads;
-    }
-    const planted = plant?.rows[row]?.[rod - plant.rod];
-    if (planted !== undefined) return [planted];
-    return rowSoFar > 0 ? PLUS_DIGITS : MINUS_DIGITS;
+  // The same few situations come up thousands of times in a set, so their odds are kept.
+  const knownLeadOdds = new Map<number, number[]>();
+  const knownDigitOdds = new Map<number, number[]>();
+
+  /** In proportion to the endings that each leaves, so that no row is starved by those above it. */
+  function leadOdds(head: number, rowsAfter: number, needsFocus: boolean): number[] {
+    const key = stateKey(head, rowsAfter, needsFocus);
+    const odds =
+      knownLeadOdds.get(key) ??
+      leadsFor(rowsAfter).map((lead) => {
+        const own = stepOddsOn(head, lead, needsFocus);
+        const stillNeeds = digits === 1 && needsFocus && judge(head, lead) !== 'focus';
+        return own && own * endings(head + lead, rowsAfter, stillNeeds);
+      });
+    knownLeadOdds.set(key, odds);
+    return odds;
+  }
+
+  function digitOdds(
+    total: number,
+    unit: number,
+    sign: number,
+    rowsAfter: number,
+    needsFocus: boolean,
+  ): number[] {
+    const value = Math.floor(total / unit);
+    const shown = value % 10;
+    const carry = judge((value - shown) / 10, sign);
+    const canCarry =
+      carry !== 'barred' &&
+      endings(Math.floor((total + sign * 10 * unit) / headUnit), rowsAfter, false) > 0;
+    const situation = [sign > 0, canCarry, carry === 'focus', rowsAfter > 0, needsFocus];
+    const key = situation.reduce((bits, holds) => 2 * bits + (holds ? 1 : 0), shown);
+
+    const odds =
+      knownDigitOdds.get(key) ??
+      digitsOfSign(sign).map((amount) => {
+        if (spillsOver(shown, amount) && !canCarry) return 0;
+        const room = rowsAfter > 0 ? (roomAt[(value + amount) % 10] ?? 1) : 1;
+        return room * stepOddsOn(value, amount, needsFocus);
+      });
+    knownDigitOdds.set(key, odds);
+    return odds;
+  }
+
+  function suitsPlant(plant: Plant, row: number, rod: number, amount: number): boolean {
+    if (rod < topRod) return amount === (plant.rows[row]?.[rod - plant.rod] ?? amount);
+    // After a leading 9 a mixed sum may be able only to subtract, whatever the plant needs.
+    if (row === 0) return operation !== 'mixed' || amount < 9;
+    return row > 1 || Math.sign(amount) === plant.sign;
   }
 
   function build(plant?: Plant) {
     const operands: number[] = [];
     let total = 0;
     let needsFocus = focus.length > 0;
+
+    function drawDigit(row: number, rod: number, sign: number): number {
+      const rowsAfter = rows - 1 - row;
+      const choices = rod === topRod ? leadsFor(rowsAfter) : digitsOfSign(sign);
+      let odds =
+        rod === topRod
+          ? leadOdds(Math.floor(total / headUnit), rowsAfter, needsFocus)
+          : digitOdds(total, placeValue(rod), sign, rowsAfter, needsFocus);
+      if (needsFocus && (plant || digits === 2)) {
+        const open = choices.map((amount) =>
+          plant
+            ? suitsPlant(plant, row, rod, amount)
+            : keepsFocusInReach(total, rowsAfter, rod, amount),
+        );
+        odds = odds.map((one, at) => (open[at] ? one : 0));
+      }
+      return choices[random.weighted(odds)] ?? 0;
+    }
+
     for (let row = 0; row < rows; row++) {
       const start = total;
       for (let rod = topRod; rod >= 0; rod--) {
         const unit = placeValue(rod);
-        const choices = choicesAt(row, rod, total - start, plant);
-        const odds = oddsOf(choices, total, rows - 1 - row, rod, needsFocus);
-        const amount = choices[random.weighted(odds)] ?? 0;
-        if (judge(Math.floor(total / unit), amount) === 'focus') needsFocus = false;
+        const amount = drawDigit(row, rod, total < start ? -1 : 1);
+        needsFocus &&= judge(Math.floor(total / unit), amount) !== 'focus';
         total += amount * unit;
       }
       operands.push(total - start);

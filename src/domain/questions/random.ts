@@ -25,7 +25,9 @@ export function seededRandom(seed: number): Random {
       return item;
     },
     weighted(weights) {
-      const point = uniformFloat32(generator) * weights.reduce((sum, weight) => sum + weight, 0);
+      let all = 0;
+      for (let index = 0; index < weights.length; index++) all += weights[index] ?? 0;
+      const point = uniformFloat32(generator) * all;
       let passed = 0;
       for (let index = 0; index < weights.length; index++) {
         passed += weights[index] ?? 0;
