@@ -1,5 +1,5 @@
 import { serveExport } from '../run/app';
-import { provideEmulators } from '../run/emulators';
+import { provideEmulators, warmFunctions } from '../run/emulators';
 import { isAnswering, portsFor, reusing } from '../run/environment';
 import { findChromium } from '../run/prerequisites';
 import { run, script } from '../run/script';
@@ -12,5 +12,7 @@ script(async () => {
     provideEmulators({ ports, functions: 'built' }),
     appIsUp || serveExport(ports),
   ]);
+  // Journeys time the leaderboard, and should not be timing a cold start.
+  await warmFunctions(ports, ['serverTime', 'submitAttempt']);
   await run('playwright', ['test', ...process.argv.slice(2)]);
 });

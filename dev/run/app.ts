@@ -27,6 +27,8 @@ const expoOptions = {
 export async function startMetro(ports: Ports, reach: 'localhost' | 'lan'): Promise<void> {
   const metro = keepRunning('expo', ['start', '--host', reach, '--port', String(ports.app)], {
     ...expoOptions,
+    // Bundled on demand, the Firebase SDK would make the first sign-in wait long enough to time out.
+    env: { ...expoOptions.env, EXPO_NO_METRO_LAZY: '1' },
     // Given the terminal, Expo would take Ctrl-C for itself and print over the logins.
     stdio: ['ignore', 'pipe', 'inherit'],
   });

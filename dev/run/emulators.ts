@@ -6,6 +6,7 @@ import { createInterface } from 'node:readline';
 
 import deployed from '../../firebase.json';
 import { bundleOptions } from '../../functions/bundle';
+import type { CallName } from '../../src/domain/contracts/calls';
 import { loopback, projectId, type Ports } from '../ports';
 import { isAnswering, noMetadataProbe, reusing, root } from './environment';
 import { requireFirebaseCli, requireFreePorts } from './prerequisites';
@@ -18,6 +19,8 @@ interface Options {
   /** `watched` rebuilds and reloads the functions whenever their source changes. */
   functions: 'none' | 'built' | 'watched';
 }
+
+const region = 'us-central1';
 
 /** The CLI logs three lines for every call. Show only faults, and what a function itself prints. */
 const worthShowing = /(?<!not a fatal )error|exception|failed|^>(?!.*"severity":"DEBUG")/i;
@@ -42,7 +45,7 @@ function configFor(ports: Ports, host: string) {
 async function bundleFunctions(folder: string, watch: boolean): Promise<void> {
   await cp(path.join(root, 'functions/package.json'), path.join(folder, 'package.json'));
   // The CLI asks for a parameter that no file sets, even one with a default.
-  await writeFile(path.join(folder, '.env.local'), 'SUMBEAM_REGION=us-central1\n');
+  await writeFile(path.join(folder, '.env.local'), `SUMBEAM_REGION=${region}\n`);
   const bundler = await context(bundleOptions(folder));
   onEnd(() => bundler.dispose());
   await bundler.rebuild().catch(() => {
@@ -107,4 +110,18 @@ export async function provideEmulators(options: Options): Promise<void> {
   if (!(await isAnswering(ports.hub, '/emulators'))) {
     throw new Problem(`Nothing to reuse: start "SUMBEAM_PORT=${ports.app} npm run emulators".`);
   }
+}
+
+/** A function's first call starts its process, which takes seconds. An empty call is only refused. */
+export async function warmFunctions(ports: Ports, names: CallName[]): Promise<void> {
+  const request = {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: '{"data":{}}',
+  };
+  await Promise.all(
+    names.map((name) =>
+      fetch(`http://${loopback}:${ports.functions}/${projectId}/${region}/${name}`, request),
+    ),
+  );
 }

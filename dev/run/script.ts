@@ -6,6 +6,11 @@ import path from 'node:path';
 import { root } from './environment';
 import { Problem } from './problem';
 
+interface Options extends Pick<SpawnOptions, 'cwd' | 'stdio'> {
+  /** Added to this process's own. */
+  env?: Record<string, string>;
+}
+
 const patienceMs = 15_000;
 const cleanUps: (() => unknown)[] = [];
 let ending = false;
@@ -56,7 +61,7 @@ async function stop(child: ChildProcess): Promise<void> {
   clearTimeout(lastResort);
 }
 
-function start(command: string, args: string[], options: SpawnOptions): ChildProcess {
+function start(command: string, args: string[], options: Options): ChildProcess {
   const PATH = [path.join(root, 'node_modules/.bin'), process.env.PATH].join(path.delimiter);
   const child = spawn(command, args, {
     cwd: root,
@@ -69,13 +74,13 @@ function start(command: string, args: string[], options: SpawnOptions): ChildPro
 }
 
 /** Runs a program to its end, and throws if it fails. */
-export async function run(command: string, args: string[], options: SpawnOptions = {}) {
+export async function run(command: string, args: string[], options: Options = {}) {
   const [exitCode] = await once(start(command, args, options), 'exit');
   if (exitCode !== 0) throw new Problem(`"${command}" failed.`);
 }
 
 /** Starts a program that must stay up. If it stops, the script does. */
-export function keepRunning(command: string, args: string[], options: SpawnOptions): ChildProcess {
+export function keepRunning(command: string, args: string[], options: Options): ChildProcess {
   return start(command, args, options).on('close', () =>
     fail(new Problem(`"${command} ${args[0]}" stopped unexpectedly.`)),
   );

@@ -75,7 +75,6 @@ export async function loadSchool(backend: Backend, email?: string) {
     if (day % 5 === 0) await make.schedule(timeOn(day, 0));
     await Promise.all(opened.map(({ liveThrough }) => liveThrough(day)));
   }
-  await make.schedule();
 
   return { teacher, batches: opened.map(({ batch, students }) => ({ ...batch, students })) };
 }

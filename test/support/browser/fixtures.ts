@@ -7,10 +7,13 @@ import {
 } from '@playwright/test';
 
 import { watchFaults } from './faults';
+import { signIn, type Login } from './signIn';
 
 interface Fixtures {
   /** Opens the app on a new device: a browser context that shares nothing with any other. */
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
+  /** A new device on which this person has signed in through the screens. */
+  deviceOf: (person: Login, options?: BrowserContextOptions) => Promise<Page>;
   /** Add a pattern for each page or console error that the journey provokes on purpose. */
   expectedErrors: RegExp[];
 }
@@ -36,6 +39,13 @@ export const test = base.extend<Fixtures>({
     await Promise.all(contexts.map((context) => context.close()));
     expect(unexpected, 'errors in the browser').toEqual([]);
   },
+
+  deviceOf: ({ newDevice }, provide) =>
+    provide(async (person, options) => {
+      const page = await newDevice(options);
+      await signIn(page, person);
+      return page;
+    }),
 });
 
 export { expect };
