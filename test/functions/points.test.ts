@@ -63,12 +63,15 @@ test('6, 9 and 7 on a practice task pay 9, 10 and 5, and only the best counts fo
   });
 });
 
-test('a batch joined between two tries counts the better one whole', async () => {
+test('a batch joined between two tries sees the first as done, and counts the better one whole', async () => {
   const { teacher, batch, riya } = await riyasClass();
   const second = await make.batch(teacher, { at: monday });
   const { taskId } = await make.publish(teacher, [batch, second], { at: monday });
   await drill.task(riya, taskId, { right: 6, at: monday });
   await make.call(riya, 'joinAnotherBatch', { code: second.code }, { at: monday + HOUR });
+  const { done } = await read(docs.month(second.id, riya.uid, '2026-03'));
+  expect(done).toEqual({ [taskId]: { correct: 6, total: 10, late: false } });
+
   await drill.task(riya, taskId, { right: 9, at: monday + 2 * HOUR });
   expect(await boardOf(second)).toMatchObject([{ accuracy: 0.9 }]);
 });
