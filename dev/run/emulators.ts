@@ -84,6 +84,8 @@ export async function startEmulators({ ports, host = loopback, functions }: Opti
       XDG_CONFIG_HOME: ownTemp,
       // Unbounded, a burst of calls starts 50 processes and takes 6 GB.
       FUNCTIONS_EMULATOR_PARALLEL: '4',
+      // In seconds. A busy machine can need more than the usual 10 to load the functions.
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
       // These two skip checks for newer versions, which wait 10 s when there is no network.
       CI: 'true',
       npm_config_offline: 'true',
