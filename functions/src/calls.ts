@@ -25,7 +25,7 @@ import { publishTask } from './tasks/publish';
 
 const schemas: { [Name in CallName]: z.ZodType<CheckedRequest<Name>> } = requestSchemas;
 
-const handlers: { [Name in CallName]?: Handler<Name> } = {
+const handlers: { [Name in CallName]: Handler<Name> } = {
   registerTeacher,
   joinBatch,
   joinAnotherBatch,
@@ -59,9 +59,7 @@ export async function runCall<Name extends CallName>(
 ): Promise<CallReply<Name>> {
   const checked = schemas[name].safeParse(data);
   if (!checked.success) throw new Refused('malformed', explain(checked.error));
-  const handler = handlers[name];
-  if (!handler) throw new Error(`${name} has no handler.`);
-  return handler(context, checked.data);
+  return handlers[name](context, checked.data);
 }
 
 /** A rule of our own has words for the user. For any other fault, name the field. */

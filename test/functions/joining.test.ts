@@ -5,11 +5,12 @@ import { randomText } from '../../functions/src/core/random';
 import { read, readAll } from '../../functions/src/core/refs';
 import { createStudents, studentIdFor } from '../../functions/src/students/create';
 import { discardAbandonedLogins, openLogin } from '../../functions/src/students/logins';
+import { takeSeats } from '../../functions/src/students/seats';
 import { usernameToTry } from '../../functions/src/students/username';
 import { HOUR } from '../../src/domain/calendar';
 import { limits } from '../../src/domain/limits';
 import { addressFor } from '../../src/domain/text';
-import { auth } from '../support/backend';
+import { auth, db } from '../support/backend';
 import { failing } from './support/database';
 import { device } from './support/device';
 import { classOf, docs, make, outcomeOf } from './support/school';
@@ -114,6 +115,17 @@ describe('joinBatch', () => {
     expect(outcomes.sort()).toEqual(['accepted', 'accepted', ...Array(4).fill('batch-full')]);
     expect(await countOf(batch)).toBe(limits.studentsInBatch);
     expect(await loginsNamed(displayName)).toEqual({ usernames: 2, accounts: 2 });
+  });
+
+  it('notices the last seat going to another server meanwhile', async () => {
+    const { batch } = await classOf();
+    const overtaken = takeSeats(db, batch.id, async () => {
+      await docs.batch(batch.id).update({ studentCount: limits.studentsInBatch });
+      return 1;
+    });
+
+    expect(await outcomeOf(overtaken)).toBe('batch-full');
+    expect(await countOf(batch)).toBe(limits.studentsInBatch);
   });
 
   it('leaves nothing when Auth fails', async () => {

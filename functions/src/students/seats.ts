@@ -16,16 +16,26 @@ export function requireSeats(batch: Batch, seats: number): void {
   if (batch.studentCount + seats > limits.studentsInBatch) throw new Refused('batch-full');
 }
 
+/** Writes the new students and says how many there are. */
+type Enrol = (tx: Transaction, batch: Batch) => Promise<number>;
+
+/** The last in line for each batch. Joins that reach one instance wait their turn, not collide. */
+const lines = new Map<string, Promise<void>>();
+
+/** Runs `enrol` in one transaction with the batch's count, so that the limit holds. */
+export function takeSeats(db: Firestore, batchId: string, enrol: Enrol): Promise<void> {
+  const turn = Promise.allSettled([lines.get(batchId)]).then(() => commitSeats(db, batchId, enrol));
+  lines.set(batchId, turn);
+  return turn.finally(() => {
+    if (lines.get(batchId) === turn) lines.delete(batchId);
+  });
+}
+
 /**
- * Runs `enrol`, which says how many students it added, in one transaction with the batch's count.
  * A class joins all at once, and transactions that each read and then write the batch would
  * deadlock. So it is read without a lock, and written on condition that it has not changed.
  */
-export async function takeSeats(
-  db: Firestore,
-  batchId: string,
-  enrol: (tx: Transaction, batch: Batch) => Promise<number>,
-): Promise<void> {
+async function commitSeats(db: Firestore, batchId: string, enrol: Enrol): Promise<void> {
   for (let tries = 1; ; tries++) {
     const snapshot = await refs(db).batch(batchId).get();
     const batch = snapshot.data();
