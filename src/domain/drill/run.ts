@@ -31,6 +31,12 @@ export interface Run extends DrillSetup {
   finishedAt: Millis | null;
 }
 
+export const isTest = ({ origin }: Pick<Work, 'origin'>) =>
+  origin.mode === 'assigned' && origin.kind === 'test';
+
+export const isSprint = ({ origin }: Pick<Work, 'origin'>) =>
+  origin.mode === 'free' && origin.sprint;
+
 export function beginRun(id: string, setup: DrillSetup, at: Moment, lastServerTime: Millis): Run {
   return {
     ...setup,
@@ -90,10 +96,9 @@ export function reopen(run: Run, at: Moment): Run {
 export function attemptOf(run: Run, finishedAt: Millis): FinishedAttempt | null {
   const { id, origin, title, plan, lastServerTime } = run;
   const answered = run.answers.findLastIndex(({ given }) => given !== null) + 1;
-  const isTest = origin.mode === 'assigned' && origin.kind === 'test';
-  if (answered === 0 && !isTest) return null;
+  if (answered === 0 && !isTest(run)) return null;
 
-  const count = origin.mode === 'free' && origin.sprint ? answered : run.questions.length;
+  const count = isSprint(run) ? answered : run.questions.length;
   return {
     id,
     origin,

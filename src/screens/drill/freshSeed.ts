@@ -1,0 +1,1 @@
+export const freshSeed = () => Math.floor(Math.random() * 2 ** 31);
