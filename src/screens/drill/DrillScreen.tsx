@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useToast } from '../../components/overlays/Toast';
 import type { DrillSetup } from '../../domain/drill/run';
@@ -24,7 +24,7 @@ export function DrillScreen({ navigation }: StudentProps<'Drill'>) {
   const [drill] = useState(() => selectRun(store.getState()));
   const running = useAppSelector((state) => selectRun(state) !== null);
 
-  useLayoutEffect(() => {
+  useEffect(() => {
     if (running) return;
     const results = selectResultsOnDevice(store.getState());
     if (drill && results.some(({ attempt }) => attempt.id === drill.id)) {

@@ -52,7 +52,7 @@ export function QuestionSheet({ sections, current, blanks, onPick, onClose }: Pr
               text={String(index + 1)}
               label={`Sum ${index + 1}, ${answered ? 'answered' : 'no answer'}`}
               hue={answered ? 'blue' : undefined}
-              icon={answered ? 'pencil' : undefined}
+              icon={answered ? 'create-outline' : undefined}
               current={index === current}
               onPress={() => onPick(index)}
             />
