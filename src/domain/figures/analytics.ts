@@ -1,0 +1,97 @@
+import type { Enrollment } from '../model/rollup';
+import type { CalendarEntry } from '../model/task';
+import type { DayKey, Millis } from '../model/time';
+import { consistencyOf, figuresOf, linesIn, meanOf, type AttemptFigures } from './attempts';
+import { concernsOf, type Concern } from './attention';
+import {
+  completionOf,
+  countsIn,
+  missedTasks,
+  type Completion,
+  type StudentRecord,
+} from './completion';
+import { gainOf, type Gain } from './improving';
+import { periodsOf, stepFor, type DayRange } from './range';
+
+/** What some students of a batch were set, and what they did, between two days. */
+export interface Register {
+  range: DayRange;
+  /** Judges what is overdue. It may lag the clock, so it is not for showing. */
+  now: Millis;
+  today: DayKey;
+  /** From `tasksIn`. */
+  tasks: CalendarEntry[];
+  /** Their lines cover whole months, so some lie outside `range`. */
+  records: StudentRecord[];
+}
+
+export interface Figures extends AttemptFigures {
+  /** From 0 to 100. */
+  consistency: number | null;
+  completion: Completion;
+}
+
+export interface StudentFigures extends Figures {
+  student: Enrollment;
+  missed: CalendarEntry[];
+  concerns: Concern[];
+  gain: Gain | null;
+}
+
+/** The figures of the whole register, or of one period within it. */
+export function registerFigures(register: Register, period = register.range): Figures {
+  const { range, today, tasks, records } = register;
+  // One day seldom holds ten attempts, so consistency looks back from the period's end.
+  const soFar = { from: range.from, to: period.to };
+  return {
+    ...figuresOf(records.flatMap(({ lines }) => linesIn(lines, period))),
+    consistency: meanOf(records.map(({ lines }) => consistencyOf(linesIn(lines, soFar)))),
+    completion: completionOf(
+      tasks.filter((task) => countsIn(task, period, today)),
+      records,
+    ),
+  };
+}
+
+export const registerTrend = (register: Register) =>
+  periodsOf(register.range, stepFor(register.range)).map((period) => ({
+    ...period,
+    ...registerFigures(register, period),
+  }));
+
+export function studentFigures(register: Register, record: StudentRecord): StudentFigures {
+  const { student, lines } = record;
+  const missed = missedTasks(register.tasks, record, register.now);
+  return {
+    ...registerFigures({ ...register, records: [record] }),
+    student,
+    missed,
+    concerns: concernsOf(student.activity.recent, missed.length),
+    gain: gainOf(linesIn(lines, register.range)),
+  };
+}
+
+export const everyStudent = (register: Register) =>
+  register.records.map((record) => studentFigures(register, record));
+
+/** Both reasons come first, then the least accurate, then the most due dates missed. */
+export function needingAttention(students: readonly StudentFigures[]): StudentFigures[] {
+  const accuracy = ({ concerns }: StudentFigures) =>
+    concerns.find((concern) => concern.reason === 'accuracy')?.accuracy ?? 1;
+  return students
+    .filter(({ concerns }) => concerns.length > 0)
+    .sort(
+      (a, b) =>
+        b.concerns.length - a.concerns.length ||
+        accuracy(a) - accuracy(b) ||
+        b.missed.length - a.missed.length,
+    );
+}
+
+/** Gains in accuracy come before gains in pace, and the largest first. */
+export function improving(students: readonly StudentFigures[]) {
+  const kind = (gain: Gain) => (gain.in === 'accuracy' ? 0 : 1);
+  return students
+    .flatMap(({ student, gain }) => (gain ? { student, gain } : []))
+    .sort((a, b) => kind(a.gain) - kind(b.gain) || b.gain.size - a.gain.size);
+}

@@ -1,0 +1,53 @@
+import type { AttemptLine } from '../model/attempt';
+import type { StudentMonth } from '../model/rollup';
+import { sumOf } from '../questions/numbers';
+import { accuracyOf } from '../scoring/sums';
+import { inRange, periodsOf, type DayRange, type Step } from './range';
+
+// Lines are given oldest first. A figure with nothing behind it is null, never 0.
+
+const RECENT_ATTEMPTS = 10;
+
+export interface AttemptFigures {
+  attempts: number;
+  /** From 0 to 1. Each attempt weighs the same, so that one long paper does not swamp a month. */
+  accuracy: number | null;
+  /** Over the questions reached. */
+  msPerQuestion: number | null;
+}
+
+export function meanOf(figures: readonly (number | null)[]): number | null {
+  const known = figures.filter((figure) => figure !== null);
+  return known.length > 0 ? sumOf(known) / known.length : null;
+}
+
+export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
+  months.flatMap(({ lines }) => lines ?? []).sort((a, b) => a.finishedAt - b.finishedAt);
+
+export const linesIn = (lines: readonly AttemptLine[], range: DayRange) =>
+  lines.filter(({ day }) => inRange(day, range));
+
+export function figuresOf(lines: readonly AttemptLine[]): AttemptFigures {
+  const paced = lines.filter(({ reached }) => reached > 0);
+  const reached = sumOf(paced.map((line) => line.reached));
+  return {
+    attempts: lines.length,
+    accuracy: meanOf(lines.map(accuracyOf)),
+    msPerQuestion: reached > 0 ? sumOf(paced.map((line) => line.durationMs)) / reached : null,
+  };
+}
+
+export const recentFigures = (lines: readonly AttemptLine[]) =>
+  figuresOf(lines.slice(-RECENT_ATTEMPTS));
+
+/** 100 less the population standard deviation of the last 10 accuracies, in percent. */
+export function consistencyOf(lines: readonly AttemptLine[]): number | null {
+  const percents = lines.slice(-RECENT_ATTEMPTS).map((line) => 100 * (accuracyOf(line) ?? 0));
+  if (percents.length < 2) return null;
+  const mean = sumOf(percents) / percents.length;
+  // Percentages deviate by 50 at most, so this needs no floor.
+  return 100 - Math.sqrt(sumOf(percents.map((one) => (one - mean) ** 2)) / percents.length);
+}
+
+export const trendOf = (lines: readonly AttemptLine[], range: DayRange, step: Step) =>
+  periodsOf(range, step).map((period) => ({ ...period, ...figuresOf(linesIn(lines, period)) }));

@@ -1,0 +1,72 @@
+import { useMemo } from 'react';
+
+import { batchReads } from '../../api/reads/batches';
+import { addDays, dayOf, MINUTE, monthOf } from '../../domain/calendar';
+import type { Register } from '../../domain/figures/analytics';
+import { lastChangeBy, recordsOf, tasksIn } from '../../domain/figures/completion';
+import { monthsOf, type DayRange } from '../../domain/figures/range';
+import type { Batch } from '../../domain/model/batch';
+import { derived, useLive, useLiveEach, type Live } from '../shared/useLive';
+import { useNow } from '../shared/useNow';
+
+const LAST_MONTH = '9999-12';
+
+/** Months older than this are too bulky to keep on the device. */
+const DAYS_STORED = 30;
+
+function useTasksIn({ id, zone }: Batch, { from, to }: DayRange) {
+  const time = useNow(MINUTE);
+  const today = dayOf(time, zone);
+  // A task that is running today counts, whichever month it is due in.
+  const calendar = useLive(
+    batchReads.calendar(id, monthOf(from), to < today ? monthOf(to) : LAST_MONTH),
+  );
+  const now = lastChangeBy(calendar.data ?? [], time);
+  const set = useMemo(() => {
+    const range = { from, to };
+    return (
+      calendar.data && { range, now, today, tasks: tasksIn(calendar.data, range, { now, today }) }
+    );
+  }, [calendar.data, from, to, now, today]);
+  return derived(set, calendar);
+}
+
+/** A whole batch's tasks and work between two days, live, from the roll-ups. */
+export function useRegister(batch: Batch, range: DayRange): Live<Register> {
+  const set = useTasksIn(batch, range);
+  const roster = useLive(batchReads.roster(batch.id));
+  const storedFrom = monthOf(addDays(dayOf(useNow(MINUTE), batch.zone), -DAYS_STORED));
+  const dueMonths = set.data?.tasks.map(({ dueDay }) => monthOf(dueDay)) ?? [];
+  const months = useLiveEach(
+    [...new Set([...monthsOf(range), ...dueMonths])].map((month) =>
+      batchReads.month(batch.id, month, month < storedFrom ? 'never' : undefined),
+    ),
+  );
+  const register = useMemo(
+    () =>
+      set.data &&
+      roster.data &&
+      months.data && { ...set.data, records: recordsOf(roster.data, months.data.flat()) },
+    [set.data, roster.data, months.data],
+  );
+  return derived(register, set, roster, months);
+}
+
+/** The same for one student. It has no record once they have left the batch. */
+export function useStudentRegister(
+  batch: Batch,
+  studentId: string,
+  range: DayRange,
+): Live<Register> {
+  const set = useTasksIn(batch, range);
+  const row = useLive(batchReads.enrollment(batch.id, studentId));
+  const months = useLive(batchReads.studentMonthsFrom(batch.id, studentId, monthOf(range.from)));
+  const register = useMemo(
+    () =>
+      set.data && months.data && row.data !== undefined
+        ? { ...set.data, records: recordsOf(row.data?.active ? [row.data] : [], months.data) }
+        : undefined,
+    [set.data, row.data, months.data],
+  );
+  return derived(register, set, row, months);
+}
