@@ -31,6 +31,10 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/**/*.test.tsx'],
   modulePathIgnorePatterns: ['<rootDir>/tmp/'],
+  setupFilesAfterEnv: [
+    '<rootDir>/test/support/app/nativeModules.js',
+    '<rootDir>/test/support/datePicker.ts',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${untranspiled.join('|')})`,

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 
+import { removeLeftoverFiles } from './files';
 import { watchNetwork } from './network';
 import type { Services } from './services';
 import { openCipher } from './storage/cipher';
@@ -21,6 +22,7 @@ export const deviceServices: Omit<Services, 'connect'> = {
   storage: AsyncStorage,
   openCipher,
   onWake,
+  removeLeftoverFiles,
   newId: randomUUID,
   now: () => Date.now(),
   steadyNow: () => performance.now(),

@@ -25,8 +25,8 @@ import {
 import { finishDrill } from './slices/drill';
 import { stopReminders } from './student/reminding';
 
-/** Siblings' work is looked at this long after the start, once the first screen has been drawn. */
-const SIBLINGS_AFTER_MS = 1500;
+/** Chores wait this long after the start, until the first screen has been drawn. */
+const CHORES_AFTER_MS = 1500;
 
 /** Everyone who is signed in on this device, and which of them is using it now. */
 export async function openHousehold(services: Services) {
@@ -170,11 +170,12 @@ export async function openHousehold(services: Services) {
 
   const obvious = selectObviousMember(store.getState());
   if (obvious) await enter(obvious.uid);
-  const siblings = setTimeout(() => {
+  const chores = setTimeout(() => {
     for (const { uid, slot } of store.getState().members) {
-      if (!leavings.has(uid)) sessionOf(uid, slot).then((session) => session.sync(), report);
+      if (!leavings.has(uid)) sessionOf(uid, slot).then((session) => session.sendUploads(), report);
     }
-  }, SIBLINGS_AFTER_MS);
+    services.removeLeftoverFiles();
+  }, CHORES_AFTER_MS);
 
   return {
     store,
@@ -188,7 +189,7 @@ export async function openHousehold(services: Services) {
     whileUnwatched,
     startAfresh,
     async close() {
-      clearTimeout(siblings);
+      clearTimeout(chores);
       active?.leave();
       await Promise.all([...sessions.keys()].map(closeSession));
       persistor.pause();

@@ -1,7 +1,13 @@
 import { asFailure, type Failure } from '../api/failure';
 import type { Read } from '../api/reads/read';
 import { selectOffline } from './slices/account';
-import { readReleased, resultReceived, statusChanged, type ReadStatus } from './slices/reads';
+import {
+  hasLeft,
+  readReleased,
+  resultReceived,
+  statusChanged,
+  type ReadStatus,
+} from './slices/reads';
 import type { AccountStore } from './store';
 import type { Tools } from './tools';
 
@@ -51,7 +57,10 @@ export function createListeners(
       .then((server) => {
         if (stopped) return;
         unsubscribe = server.watch(read, {
-          onResult: (data) => settle(resultReceived({ read, data, at: services.now() })),
+          onResult: (data) =>
+            hasLeft(getState().account.user, read)
+              ? mark('refused')
+              : settle(resultReceived({ read, data, at: services.now() })),
           onInterrupted: () => statusOf(read.key) === 'live' && awaitServer(),
           onFailure,
         });

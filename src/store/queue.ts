@@ -9,6 +9,7 @@ import {
   attemptConfirmed,
   selectUploads,
   selectWaiting,
+  storingFailed,
   uploadDropped,
   uploadsPut,
   type QueuedAttempt,
@@ -54,6 +55,7 @@ const keep =
       await vault.setItem(uploadKey(uid, upload.attempt.id), stored);
       return true;
     } catch (error) {
+      dispatch(storingFailed(upload.attempt.id));
       onStorageTrouble(asFailure(error));
       return false;
     }
@@ -62,12 +64,12 @@ const keep =
 /** Queues an attempt, which is in the store by the time this returns. Safe to repeat. */
 export const handIn =
   (attempt: QueuedAttempt): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, { sync }) => {
+  async (dispatch, getState, { sendUploads }) => {
     const queued = selectUploads(getState());
     const turn = (queued.at(-1)?.turn ?? 0) + 1;
     const known = queued.find((upload) => upload.attempt.id === attempt.id);
     const stored = dispatch(keep(known ?? { state: 'waiting', turn, attempt }));
-    void sync();
+    void sendUploads();
     return stored;
   };
 
@@ -111,8 +113,16 @@ const send =
     await vault.removeItem(uploadKey(uid, upload.attempt.id));
   };
 
+/** Gives storage another chance at attempts that it had no room for. */
+const keepUnstored = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  for (const { unstored, ...upload } of selectWaiting(getState())) {
+    if (unstored) await dispatch(keep(upload));
+  }
+};
+
 /** Sends what is waiting, oldest first. Rejects if any of it still waits. */
 export const sendWaiting = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(keepUnstored());
   let setback: Failure | undefined;
   for (const upload of selectWaiting(getState())) {
     try {

@@ -95,8 +95,10 @@ export async function openSession(setting: Setting): Promise<Session> {
     call,
     get: async (read) => (await backend()).get(read),
     flush: () => persistor.flush(),
-    sync: async () => void (await Promise.all([sending.now(), fetching.now()])),
+    sendUploads: sending.now,
+    fetchMissing: fetching.now,
   };
+  const sync = () => Promise.all([sending.now(), fetching.now()]);
 
   const persistence = createPersistence(vault, storageKeys.accountPrefix(uid), onStorageTrouble);
   const store: AccountStore = createAccountStore(persistence.persist, tools);
@@ -109,7 +111,7 @@ export async function openSession(setting: Setting): Promise<Session> {
 
   async function refresh() {
     clockReadAt = -Infinity;
-    await Promise.all([reconnect(), tools.sync()]);
+    await Promise.all([reconnect(), sync()]);
   }
   const stopWaking = services.onWake(() => void refresh());
   let leave: (() => void) | undefined;
@@ -129,7 +131,7 @@ export async function openSession(setting: Setting): Promise<Session> {
           if (status === 'live' && (!user || 'deleting' in user)) return onEnded('deleted');
           if (status === 'live' && user) store.dispatch(userReceived(user));
           store.dispatch(connectionChanged(status === 'live' ? 'online' : 'offline'));
-          void tools.sync();
+          void sync();
         },
       ),
       observe(
@@ -140,7 +142,7 @@ export async function openSession(setting: Setting): Promise<Session> {
         },
       ),
     ];
-    void tools.sync();
+    void sync();
     return (leave = () => {
       attended = false;
       stops.splice(0).forEach((stop) => stop());

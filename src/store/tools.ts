@@ -15,6 +15,7 @@ export interface Tools {
   onStorageTrouble(failure: Failure): void;
   /** Resolves once the store's state has been written out. */
   flush(): Promise<unknown>;
-  /** Sends and fetches whatever is waiting, now. Never rejects. */
-  sync(): Promise<void>;
+  /** Each starts its work now, keeps at it with back-off, and never rejects. */
+  sendUploads(): Promise<void>;
+  fetchMissing(): Promise<void>;
 }

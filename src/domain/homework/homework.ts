@@ -1,12 +1,20 @@
 import { DAY } from '../calendar';
 import type { Task } from '../model/task';
 import type { Millis } from '../model/time';
+import type { Student } from '../model/user';
 
 /** How long after its due date a task stays on Home. It keeps Home's cost level over the years. */
 const DAYS_SHOWN = 30;
 
 /** Moves once a day, so that the query stays the same in between. */
 export const earliestDueShown = (now: Millis): Millis => (Math.floor(now / DAY) - DAYS_SHOWN) * DAY;
+
+/** A task that fell due before the student joined is not theirs. */
+export const isSetFor = ({ memberships }: Student, task: Task) =>
+  memberships.some(
+    ({ batchId, joinedAt, leftAt }) =>
+      leftAt === null && joinedAt <= task.dueAt && task.batchIds.includes(batchId),
+  );
 
 export interface Outcome {
   attemptId: string;

@@ -3,6 +3,7 @@ import { createTransform } from 'redux-persist';
 
 import type { Read } from '../../api/reads/read';
 import type { Millis } from '../../domain/model/time';
+import type { User } from '../../domain/model/user';
 import { userReceived } from './account';
 
 export type ReadStatus = 'loading' | 'live' | 'offline' | 'refused' | 'failed';
@@ -31,6 +32,10 @@ const byWorth = (entries: Entries) =>
     ([, a], [, b]) =>
       Number(b.store === 'first') - Number(a.store === 'first') || b.updatedAt - a.updatedAt,
   );
+
+/** Whether this is the data of a batch that a student is no longer in. */
+export const hasLeft = (user: User | null, { batchId }: Pick<Entry, 'batchId'>) =>
+  user?.role === 'student' && batchId !== undefined && !user.batchIds.includes(batchId);
 
 function leaveLive({ entries, statuses }: ReadsState, key: string, at: Millis) {
   const entry = entries[key];
@@ -69,9 +74,8 @@ export const reads = createSlice({
   },
   extraReducers: (builder) =>
     builder.addCase(userReceived, ({ entries }, { payload: user }) => {
-      for (const [key, { batchId }] of Object.entries(entries)) {
-        if (batchId && user.role === 'student' && !user.batchIds.includes(batchId))
-          delete entries[key];
+      for (const [key, entry] of Object.entries(entries)) {
+        if (hasLeft(user, entry)) delete entries[key];
       }
     }),
 });

@@ -12,7 +12,11 @@ import { refreshReminders, registerForPush } from './reminding';
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
 
 /** While a student is at the device, keeps their tasks, downloads and reminders up to date. */
-export function followHomework(store: AccountStore, listeners: Listeners, { uid, sync }: Tools) {
+export function followHomework(
+  store: AccountStore,
+  listeners: Listeners,
+  { uid, fetchMissing }: Tools,
+) {
   const { dispatch } = store;
   let releases: (() => void)[] = [];
   let nextOpening: ReturnType<typeof setTimeout> | undefined;
@@ -29,7 +33,7 @@ export function followHomework(store: AccountStore, listeners: Listeners, { uid,
 
   function catchUp() {
     void dispatch(refreshReminders());
-    void sync();
+    void fetchMissing();
     // A test's questions can be fetched only from the moment it opens.
     const now = dispatch(trueNow());
     const waits = (selectHomework(store.getState()) ?? []).map(({ task }) => task.opensAt - now);

@@ -3,7 +3,12 @@ import { shallowEqual } from 'react-redux';
 
 import { failedWith } from '../../api/failure';
 import { homeReads } from '../../api/reads/home';
-import { tasksToDownload, type Homework, type Outcome } from '../../domain/homework/homework';
+import {
+  isSetFor,
+  tasksToDownload,
+  type Homework,
+  type Outcome,
+} from '../../domain/homework/homework';
 import type { Millis } from '../../domain/model/time';
 import type { User } from '../../domain/model/user';
 import { markWork } from '../../domain/scoring/marking';
@@ -74,12 +79,12 @@ export const selectHomework = createSelector(
     (state: RootState) => state.downloads.byTask,
   ],
   (user, lists, results, outcomes, downloaded): Homework[] | undefined => {
-    if (!user || !results || !lists.some(Boolean)) return undefined;
+    if (user?.role !== 'student' || !results || !lists.some(Boolean)) return undefined;
     const tasks = new Map(
       lists.flatMap((list = []) => list.map((task) => [task.id, task] as const)),
     );
     return [...tasks.values()]
-      .filter(({ batchIds }) => batchIds.some((batchId) => user.batchIds.includes(batchId)))
+      .filter((task) => isSetFor(user, task))
       .sort((a, b) => a.dueAt - b.dueAt || a.createdAt - b.createdAt)
       .map((task) => ({
         task,

@@ -26,11 +26,11 @@ function worded({ kind, task, at }: TaskReminder, user: User, clockError: number
 
 export const registerForPush =
   (): AppThunk<Promise<void>> =>
-  async (dispatch, _, { services, sync }) => {
+  async (dispatch, _, { services, fetchMissing }) => {
     // Reminders show on Home regardless, so a gateway that fails is no worse than a "no".
     const token = (await services.push?.register().catch(() => null)) ?? null;
     dispatch(pushRegistered(token));
-    await sync();
+    await fetchMissing();
   };
 
 /** The user holds the token of the device on which they were last active. */
