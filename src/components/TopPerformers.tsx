@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { space } from '../config/tokens';
 import { formatNumber, plural } from '../domain/format';
 import { Avatar } from './Avatar';
 import { NavyCard } from './Card';
@@ -7,6 +8,7 @@ import { Chip } from './Chip';
 import { Row, Stack } from './layout/Stack';
 import { Medal } from './Medal';
 import { ProgressBar } from './ProgressBar';
+import { MovingRow } from './Reordering';
 import { Text } from './Text';
 
 export interface Performer {
@@ -18,6 +20,17 @@ export interface Performer {
   isYou?: boolean;
 }
 
+/** Makes a row of a board one item for a screen reader. Nobody has a rank without points. */
+export const spokenRow = ({ name, rank, points, detail, isYou }: Omit<Performer, 'id'>) =>
+  ({
+    accessible: true,
+    role: 'listitem',
+    testID: 'board-row',
+    'aria-label': [points && `Rank ${rank}`, name, isYou && 'you', plural(points, 'point'), detail]
+      .filter(Boolean)
+      .join(', '),
+  }) as const;
+
 /** The head of a leaderboard. Each bar is measured against the leader's points. */
 export function TopPerformers({ performers }: { performers: Performer[] }) {
   const most = Math.max(1, ...performers.map(({ points }) => points));
@@ -25,15 +38,13 @@ export function TopPerformers({ performers }: { performers: Performer[] }) {
   return (
     <NavyCard>
       <Stack role="list" aria-label="Top performers" gap="lg">
-        {performers.map(({ id, name, rank, points, detail, isYou }) => (
-          <Row
+        {performers.map(({ id, name, rank, points, detail, isYou }, place) => (
+          <MovingRow
             key={id}
-            gap="md"
-            accessible
-            role="listitem"
-            aria-label={[`Rank ${rank}`, name, isYou && 'you', plural(points, 'point'), detail]
-              .filter(Boolean)
-              .join(', ')}
+            id={id}
+            place={place}
+            {...spokenRow({ name, rank, points, detail, isYou })}
+            style={styles.row}
           >
             <View style={styles.portrait}>
               <Avatar name={name} size={46} />
@@ -63,7 +74,7 @@ export function TopPerformers({ performers }: { performers: Performer[] }) {
                 {points === 1 ? 'point' : 'points'}
               </Text>
             </View>
-          </Row>
+          </MovingRow>
         ))}
       </Stack>
     </NavyCard>
@@ -71,6 +82,7 @@ export function TopPerformers({ performers }: { performers: Performer[] }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   portrait: { paddingRight: 6 },
   medal: { position: 'absolute', right: -6, bottom: -10, transform: [{ scale: 0.86 }] },
 });

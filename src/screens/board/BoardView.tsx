@@ -1,0 +1,105 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { FilterPills } from '../../components/forms/FilterPills';
+import { Columns } from '../../components/layout/Columns';
+import { Stack } from '../../components/layout/Stack';
+import { Details } from '../../components/ListCard';
+import { Loadable } from '../../components/Loadable';
+import { MovingRow, Reordering } from '../../components/Reordering';
+import { ShowMore } from '../../components/ShowMore';
+import { spokenRow, TopPerformers, type Performer } from '../../components/TopPerformers';
+import { space } from '../../config/tokens';
+import { formatPercent, formatWhen } from '../../domain/format';
+import type { BoardRow } from '../../domain/scoring/board';
+import type { BoardSpan } from '../shared/useBoard';
+import type { Live } from '../shared/useLive';
+import { useNow } from '../shared/useNow';
+import { RankRow } from './RankRow';
+
+const spans = [
+  { value: 'week', label: 'This week' },
+  { value: 'allTime', label: 'All time' },
+] as const;
+
+const PODIUM = 3;
+
+interface RankingProps {
+  /** The student who is looking. */
+  ownId?: string;
+  /** How many students are listed until more are asked for. */
+  atFirst: number;
+  /** Stands in for the top three until somebody has scored. */
+  noPoints: ReactNode;
+}
+
+interface Props extends RankingProps {
+  board: Live<BoardRow[]>;
+  span: BoardSpan;
+  onSpanChange(span: BoardSpan): void;
+}
+
+export function BoardView({ board, span, onSpanChange, ...ranking }: Props) {
+  return (
+    <Stack>
+      <FilterPills label="Period" options={spans} value={span} onChange={onSpanChange} />
+      <Loadable source={board}>
+        {(rows) => (
+          <>
+            <LastUpdated {...board} />
+            <Ranking rows={rows} {...ranking} />
+          </>
+        )}
+      </Loadable>
+    </Stack>
+  );
+}
+
+/** With no connection, `Loadable` gives the time instead. */
+function LastUpdated({ status, updatedAt }: Live<unknown>) {
+  const now = useNow();
+  if (updatedAt === null || status === 'offline' || status === 'failed') return null;
+  const live = { icon: 'radio-outline', text: 'Live', tone: 'good' } as const;
+  return (
+    <Details
+      details={[
+        { icon: 'time-outline', text: `Last updated ${formatWhen(updatedAt, now)}` },
+        ...(status === 'live' ? [live] : []),
+      ]}
+    />
+  );
+}
+
+function Ranking({ rows, ownId, atFirst, noPoints }: RankingProps & { rows: BoardRow[] }) {
+  const ranked = rows.map(({ studentId, accuracy, ...row }): Performer => ({
+    ...row,
+    id: studentId,
+    isYou: studentId === ownId,
+    detail: accuracy === null ? undefined : `${formatPercent(accuracy)} right`,
+  }));
+  const top = ranked.slice(0, PODIUM).filter(({ points }) => points > 0);
+  const podium = top.length > 0 ? <TopPerformers performers={top} /> : <Card>{noPoints}</Card>;
+  const others = ranked.length > top.length && (
+    <Card gap="xs" style={styles.list}>
+      <ShowMore items={ranked} atFirst={atFirst} of="the leaderboard">
+        {(shown) => (
+          <View role="list" aria-label="Ranking">
+            {shown.slice(top.length).map(({ id, ...row }, index) => (
+              <MovingRow key={id} id={id} place={top.length + index} {...spokenRow(row)}>
+                <RankRow {...row} />
+              </MovingRow>
+            ))}
+          </View>
+        )}
+      </ShowMore>
+    </Card>
+  );
+  return (
+    <Reordering ids={ranked.map(({ id }) => id)}>
+      {others ? <Columns left={podium} right={others} /> : podium}
+    </Reordering>
+  );
+}
+
+const styles = StyleSheet.create({ list: { padding: space.xs } });
