@@ -1,7 +1,9 @@
 import {
+  handinsOf,
   inReportOrder,
   mostMissed,
   notDoneText,
+  repeatCompletion,
   resultsOf,
   sectionFigures,
   summarise,
@@ -65,5 +67,23 @@ test('the not-done list gives each batch its names, and no score', () => {
   expect(notDoneText(ordered, batches).split('\n\n')).toEqual([
     'Level 1: Speed sums\nDue Fri 8 Jan, 9:00 pm. Not done:\n• dev\n• Zoya',
     'Level 2: Speed sums\nDue Fri 8 Jan, 9:00 pm. Not done:\n• Abel',
+  ]);
+});
+
+test('the list and the task’s screen count alike: each student once, and no latecomer', () => {
+  const shared = { id: 't', batchIds: ['a', 'b'], dueAt: 10, closedAt: null, studentIds: null };
+  const rosters = [
+    { batchId: 'a', studentId: 'both', joinedAt: 0 },
+    { batchId: 'b', studentId: 'both', joinedAt: 0 },
+    { batchId: 'b', studentId: 'idle', joinedAt: 0 },
+    { batchId: 'b', studentId: 'latecomer', joinedAt: 11 },
+    { batchId: 'c', studentId: 'elsewhere', joinedAt: 0 },
+  ];
+  const months = [{ studentId: 'both', done: { t: { correct: 5, total: 10 } } }];
+  expect(repeatCompletion([shared], rosters, months)).toEqual({ done: 1, of: 2 });
+  const rows = handinsOf([shared], rosters, [{ taskId: 't', studentId: 'both' }]);
+  expect(rows.map(({ student, result }) => [student.studentId, !!result])).toEqual([
+    ['both', true],
+    ['idle', false],
   ]);
 });

@@ -1,7 +1,9 @@
+import { alphabetical } from '../alphabetical';
+import { completionOf, isSetFor, recordsOf, type Completion } from '../figures/completion';
 import { formatTime, formatWeekday, localDay } from '../format';
 import type { SectionScore, TaskResult } from '../model/attempt';
 import type { Question } from '../model/question';
-import type { Enrollment } from '../model/rollup';
+import type { Enrollment, StudentMonth } from '../model/rollup';
 import type { Task } from '../model/task';
 import { sumOf } from '../questions/numbers';
 import { accuracyOf } from '../scoring/sums';
@@ -13,6 +15,40 @@ export interface Handin {
   result: TaskResult | undefined;
 }
 
+/** A student who is in two of a task's batches has it once. */
+function studentsOf(task: Task, rosters: readonly Enrollment[]): Enrollment[] {
+  const theirs = rosters.filter(
+    (row) => task.batchIds.includes(row.batchId) && isSetFor(task, row),
+  );
+  return [...new Map(theirs.map((row) => [row.studentId, row])).values()];
+}
+
+export function handinsOf(
+  tasks: readonly Task[],
+  rosters: readonly Enrollment[],
+  results: readonly TaskResult[],
+): Handin[] {
+  const byKey = new Map(results.map((result) => [`${result.taskId}/${result.studentId}`, result]));
+  return tasks.flatMap((task) =>
+    studentsOf(task, rosters).map((student) => ({
+      task,
+      student,
+      result: byKey.get(`${task.id}/${student.studentId}`),
+    })),
+  );
+}
+
+export function repeatCompletion(
+  tasks: readonly Task[],
+  rosters: readonly Enrollment[],
+  months: readonly StudentMonth[],
+): Completion {
+  const parts = tasks.map((task) =>
+    completionOf([{ ...task, taskId: task.id }], recordsOf(studentsOf(task, rosters), months)),
+  );
+  return { done: sumOf(parts.map(({ done }) => done)), of: sumOf(parts.map(({ of }) => of)) };
+}
+
 export const resultsOf = (handins: readonly Handin[]) =>
   handins.flatMap(({ result }) => result ?? []);
 
@@ -21,13 +57,8 @@ export function inReportOrder(handins: readonly Handin[], batchIds: readonly str
   const score = ({ result }: Handin) => (result ? (accuracyOf(result.best) ?? 0) : 2);
   const time = ({ result }: Handin) => result?.best.durationSec ?? 0;
   const batch = ({ student }: Handin) => batchIds.indexOf(student.batchId);
-  const { compare } = new Intl.Collator();
-  return [...handins].sort(
-    (a, b) =>
-      score(b) - score(a) ||
-      time(a) - time(b) ||
-      batch(a) - batch(b) ||
-      compare(a.student.displayName, b.student.displayName),
+  return alphabetical(handins, ({ student }) => student.displayName).sort(
+    (a, b) => score(b) - score(a) || time(a) - time(b) || batch(a) - batch(b),
   );
 }
 
