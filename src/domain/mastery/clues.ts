@@ -54,10 +54,12 @@ const onAnyRod =
 /** What their shares leave of 1 is for being off by an amount that the child has been off by before. */
 export const carelessHabits: Habit<WrongAnswer>[] = [
   { share: 0.05, chanceOf: ({ error }) => exactly(1)(error) },
-  { share: 0.12, chanceOf: ({ error }) => upTo(10)(error) },
+  { share: 0.04, chanceOf: ({ error }) => exactly(5)(error) },
+  { share: 0.04, chanceOf: ({ error }) => exactly(10)(error) },
+  { share: 0.1, chanceOf: ({ error }) => upTo(10)(error) },
   { share: 0.08, chanceOf: ({ error }) => upTo(30)(error) },
-  { share: 0.1, chanceOf: onAnyRod(exactly(1)) },
-  { share: 0.04, chanceOf: onAnyRod(exactly(5)) },
+  { share: 0.07, chanceOf: onAnyRod(exactly(1)) },
+  { share: 0.03, chanceOf: onAnyRod(exactly(5)) },
   { share: 0.06, chanceOf: onAnyRod(upTo(9)) },
   { share: 0.08, chanceOf: oneWrongDigit },
   { share: 0.07, chanceOf: anyOf('digitsSwapped') },

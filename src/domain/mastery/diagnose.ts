@@ -11,17 +11,17 @@ import type { Evidence } from './evidence';
 /** How often a child with a weak formula is taken to fumble it. */
 const FUMBLE_RATE = 0.55;
 /** Above this a formula is weak. */
-const WEAK = 3.8;
+const WEAK = 4;
 /** Each right answer takes off 0.8, so from this ceiling seven in a row clear any weakness. */
 const CEILING = WEAK + 5.5;
 /** However good the past, a new weakness shows within a few mistakes. */
-const FLOOR = -5;
+const FLOOR = -6;
 /** What a past weakness gives up against a present one, when both would explain the same answers. */
 const MENDED_HANDICAP = 2;
 const LEAST_MISTAKES = 2;
 
 /** How many of a child's own sums, and own errors, count as much as what is usual. */
-const USUAL_WEIGHT = { sums: 10, errors: 3 };
+const USUAL_WEIGHT = { sums: 10, errors: 4 };
 /** The share of a child's fumbles that follow one habit. */
 const STEADINESS = 0.8;
 
