@@ -1,16 +1,16 @@
 import { formatDuration, plural } from '../format';
 import type { DrillPlan, Question } from '../model/question';
-import type { QuestionSet } from '../model/task';
 import { describeSettings } from '../questions/describe';
 import { sectionSpans } from '../questions/sections';
 import { css, html, type Html } from './html';
 import { PAGE_ROOM, printoutOf, type Printout } from './printout';
 import { answerGrid, gridStyle, questionGrid, type Strip } from './questionGrids';
 
-export interface Worksheet extends QuestionSet {
+export interface Worksheet {
   title: string;
   batchName?: string;
   plan: DrillPlan;
+  questions: Question[];
 }
 
 const SECTION_HEIGHT = 7;
@@ -48,7 +48,12 @@ const style = css`
 `;
 
 /** Tells which key belongs to which sheet, when a teacher prints several from one setting. */
-export const setCodeOf = (seed: number) => String(Math.abs(seed) % 10_000).padStart(4, '0');
+export function setNameOf(questions: Question[]): string {
+  const code = questions
+    .flatMap(({ operands }) => operands)
+    .reduce((sum, operand) => (sum * 31 + Math.abs(operand)) % 8999, 0);
+  return `Set ${1000 + code}`;
+}
 
 /** Each section's strips. Its heading is part of the first, so that it never ends a page. */
 function sectionStrips({ plan, questions }: Worksheet, grid: (part: Question[]) => Strip[]) {
@@ -78,7 +83,7 @@ function paginate(strips: Strip[]): Html[] {
 }
 
 function laidOut(sheet: Worksheet, heading: string, strips: Strip[]): Printout {
-  const { batchName, plan, questions, seed } = sheet;
+  const { batchName, plan, questions } = sheet;
   return printoutOf({
     title: heading,
     heading,
@@ -86,7 +91,7 @@ function laidOut(sheet: Worksheet, heading: string, strips: Strip[]): Printout {
       batchName,
       plural(questions.length, 'question'),
       plan.timeLimitSec === null ? undefined : formatDuration(plan.timeLimitSec),
-      `Set ${setCodeOf(seed)}`,
+      setNameOf(questions),
     ],
     style: html`${style}${gridStyle}`,
     pages: paginate(strips),
