@@ -96,9 +96,10 @@ test('run again, it makes nobody twice and replaces only the cards never shown',
 test('a child who has signed in or been reset keeps the password', async () => {
   const { add, call, roster } = await school();
   const [used] = await add(['Om Rao', 'Mia Chen']);
-  await signIn(used);
   const { studentId } = (await roster()).find(({ displayName }) => displayName === 'Mia Chen');
   const reset = await call('resetStudentPassword', { studentId });
+  // Auth's times are in whole seconds, and the reset has taken one.
+  await signIn(used);
 
   expect(await add(['Om Rao', 'Mia Chen'])).toEqual([]);
   expect(await signIn(reset)).toBe(studentId);

@@ -75,9 +75,10 @@ async function issueCards(
 async function neverSignedIn(context: Context, batchId: string, rows: Enrollment[]) {
   if (rows.length === 0) return [];
   const { users } = await context.auth.getUsers(rows.map(({ studentId }) => ({ uid: studentId })));
-  const signedIn = rows.filter(({ studentId }) =>
-    users.some(({ uid, metadata }) => uid === studentId && metadata.lastRefreshTime),
+  const used = users.filter(
+    ({ metadata }) => Date.parse(metadata.lastSignInTime) > Date.parse(metadata.creationTime),
   );
+  const signedIn = rows.filter(({ studentId }) => used.some(({ uid }) => uid === studentId));
   await markShown(
     context,
     batchId,
