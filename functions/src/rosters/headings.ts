@@ -13,8 +13,10 @@ const parts = [
 const nameWords = [words.name, words.child, ...parts.flatMap(([, whole, part]) => [whole, part])];
 
 export function headingOf(cell: string): Heading | null {
-  if (hasAny(wordsOf(cell), words.otherPerson)) return 'person';
   const found = wordsOf(cell.replace(/(?<=.)\(.*\)/, ''));
+  const childsName = hasAny(found, words.child) && hasAny(found, words.name);
+  // Brackets count in "Name (father)", but not in "Child's name (ask a parent)".
+  if (hasAny(childsName ? found : wordsOf(cell), words.otherPerson)) return 'person';
   const meant = found.filter((word) => !words.filler.has(word) || word === found[0]);
 
   if (hasOnly(found, ...nameWords, words.filler) && !/^[a-z]$/.test(found.join(''))) {
@@ -26,6 +28,7 @@ export function headingOf(cell: string): Heading | null {
   }
   if (hasAny(found, words.group) && hasOnly(meant, words.group, words.name)) return 'group';
   if (hasAny(found, words.detail)) return 'detail';
+  if (childsName) return 'child';
   return found.includes('name') ? 'some-name' : null;
 }
 
@@ -71,11 +74,24 @@ function withGroupsAbove(row: Row, above: Row | undefined): string[] {
   });
 }
 
+/** A lone "Students" part-way down, or a closing remark, does not make titles of the rows above. */
+function interrupts(row: Row, rows: Row[]): boolean {
+  const [only = '', ...others] = filled(row);
+  const above = rows.indexOf(row);
+  if (others.length > 0 || above === 0) return false;
+  return (
+    above > 4 ||
+    row === rows.at(-1) ||
+    !hasAny(wordsOf(only), words.name) ||
+    wordsOf(only).length > 4
+  );
+}
+
 export function findTable(rows: Row[]): Table {
   const top = rows.slice(0, TITLE_ROWS);
   // A title such as "Student list" passes for a heading too, but the real one has more labels.
   const [named] = top
-    .filter((row) => row.cells.some(headsNames) && (row !== rows.at(-1) || rows.length === 1))
+    .filter((row) => row.cells.some(headsNames) && !interrupts(row, rows))
     .sort((a, b) => labelCount(b) - labelCount(a));
   const heading =
     named ?? top.find((row, index) => looksLikeHeadings(row, rows.slice(index + 1, index + 30)));

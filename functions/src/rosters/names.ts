@@ -4,7 +4,7 @@ import { headingOf, headsNames } from './headings';
 import { hasAny, hasOnly, words, wordsOf } from './vocabulary';
 
 const NUMBERING =
-  /^(?:[(#]?\p{Nd}{1,4} ?[.):、．\-–]+(?!\p{Nd})|#?\p{Nd}{1,4} (?=\p{L})|(?:\d\ufe0f?\u20e3)+|\(?(?:[a-z]|[ivx]+)\))\s*/u;
+  /^(?:[(#]?\p{Nd}{1,4} ?[.):、．\-–]+(?!\p{Nd})|#?\p{Nd}{1,12} (?=\p{L})|[a-z]\. (?=\p{Lu})|(?:\d\ufe0f?\u20e3)+|\(?(?:[a-z]|[ivx]+)\))\s*/u;
 const BULLET = /^(?:[•·▪◦‣●○■□➢➤→✓🔟]|[-–—*>](?= |\p{L}[^*]*$))\s*/u;
 const PICTURES = /(?:[\p{Extended_Pictographic}\p{Emoji_Modifier}✓✗][\ufe0f\u200d]*)+/gu;
 
@@ -64,7 +64,11 @@ export function objectionTo(cell: string): SkipReason | null {
   if (GARBLED.some((pattern) => pattern.test(name))) return 'garbled';
   if (/^(\+?[\p{Nd} ().,/:%-]+|[^\p{L}\p{Nd}]*|#?n\/a|#\w+[!?])$/iu.test(name)) return 'no-name';
   if (/^(\S+@\S+\.\S+|https?:\S+)$/.test(name) || hasOnly(found, words.value)) return 'no-name';
-  if (hasAny(found, words.total) || /^\d+ (students|children|pupils|kids|rows)\b/i.test(cell)) {
+  const tally = found.length === 1 || /total|\p{Nd}|:/iu.test(name);
+  if (
+    (tally && hasAny(found, words.total)) ||
+    /^\d+ (students|children|pupils|kids|rows)\b/i.test(cell)
+  ) {
     return 'total';
   }
   if (isSentence(name) || hasAny(found, words.greeting) || /^(hi\b|ok$)/i.test(name)) return 'note';

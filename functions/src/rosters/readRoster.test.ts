@@ -48,6 +48,9 @@ describe('the same children come from', () => {
       'an unknown heading beside a parent': `Mum,Little one\n${lines((name, n, parent) => `${parent},${name}`)}`,
       'several other names': `School name,Parent_Name,StudentName,User name\n${lines((name, n, parent) => `Sunrise,${parent},${name},user${n}`)}`,
       'first and last names apart': `Last name,First name,Parent first name\n${lines((name, n, parent, [first, last]) => `${last},${first},${parent}`)}`,
+      'fathers headed F/Name': `F/Name,Name\n${lines((name, n, parent) => `${parent},${name}`)}`,
+      'answers to a form': `Your name,What is your child's name?\n${lines((name, n, parent) => `${parent},${name}`)}`,
+      'a heading part-way down': lines((name, n) => (n === 3 ? `Students\n${name}` : name)),
       'name and surname': `Name,Surname\n${lines((name) => name.replace(' ', ','))}`,
       'Nom and Prénom': `Nom;Prénom\n${lines((name, n, parent, [first, last]) => `${last};${first}`)}`,
       'a full name beside its parts': `First,Last,Full name\n${lines((name) => `${name.replace(' ', ',')},${name}`)}`,
@@ -111,6 +114,13 @@ test('odd names stay as they were written, with a heading or without', async () 
   expect(await names(odd.join('\n'))).toEqual(odd);
   expect(await names(['Name', ...quoted].join('\n'))).toEqual(odd);
   expect(await names(['Name,Age', ...quoted.map((name) => `${name},7`)].join('\n'))).toEqual(odd);
+});
+
+test('a filled-in row is a child, whatever else the name means', async () => {
+  const unusual = ['Anna Dear', 'Mary Batch', 'Count Okafor', 'Mr Om'];
+  expect(await names(['Name,Age', ...unusual.map((name) => `${name},7`)].join('\n'))).toEqual(
+    unusual,
+  );
 });
 
 test('a quotation mark that never closes swallows nobody', async () => {

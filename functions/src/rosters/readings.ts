@@ -74,8 +74,9 @@ function byHeadings(columns: Column[]): Guess | null {
     columns.filter((column) => column.heading === heading && holdsText(column));
   const wholes = [headed('child'), headed('name'), headed('group')].find(({ length }) => length);
   const [whole, ...rivals] = wholes ?? [];
-  const [first] = headed('first');
   const [last] = headed('last');
+  // With no "L name" beside it, "F/Name" is a South Asian register's column of fathers.
+  const first = headed('first').find(({ label }) => last || !/^f\W*name$/i.test(label));
 
   const part = first ?? last;
   if (part && !(whole && contains(whole, part))) {

@@ -2,7 +2,7 @@ import { limits } from '../../../src/domain/limits';
 import type { ClassList, SkipReason } from '../../../src/domain/model/classList';
 import { unguarded } from '../../../src/domain/printing/csv';
 import { nameProblem } from '../../../src/domain/text';
-import type { Table } from './headings';
+import { headingOf, headsNames, type Table } from './headings';
 import { isListItem, nameIn, objectionTo } from './names';
 import type { Reading } from './readings';
 import { filled, type Row } from './sheet';
@@ -35,6 +35,21 @@ function aroundNumbering({ labels, body }: Table): Set<Row> {
   return new Set(loose.filter(({ number }) => number < start || number > end));
 }
 
+const fromWordsAlone: (SkipReason | null)[] = ['note', 'heading', 'someone-else'];
+
+/** A filled-in row of a register is a child, even one called Anna Dear or Mr Om. */
+function objectionOn({ labels }: Table, row: Row, cell: string): SkipReason | null {
+  const reason = objectionTo(cell);
+  if (!fromWordsAlone.includes(reason) || !labels.some(headsNames) || nameProblem(nameIn(cell)))
+    return reason;
+  const cells = filled(row);
+  const complete = cells.length >= Math.max(2, 0.75 * labels.filter(Boolean).length);
+  const labelled = cells.some(
+    (one) => headsNames(one) || /\D:/.test(one) || headingOf(one) === 'person',
+  );
+  return complete && !labelled ? null : reason;
+}
+
 /** Stops one name past what a batch can hold, since such a list is refused. */
 export function takeNames(table: Table, reading: Reading): Taken {
   const taken: Taken = { students: [], skipped: [] };
@@ -51,7 +66,7 @@ export function takeNames(table: Table, reading: Reading): Taken {
       const total = objectionTo(filled(row)[0] ?? '') === 'total';
 
       if (cell && !total) {
-        const reason = objectionTo(cell) ?? (outside.has(row) ? 'note' : null);
+        const reason = objectionOn(table, row, cell) ?? (outside.has(row) ? 'note' : null);
         const name = nameIn(cell);
         if (reason) skip(row, reason, cell);
         else taken.students.push({ displayName: reading.rewrite?.(name) ?? name });

@@ -30,7 +30,7 @@ export const words = {
   firstPart: setOf('first given christian f'),
   middlePart: setOf('middle'),
   lastPart: setOf('last family second sur l famille العائلة'),
-  firstName: setOf('firstname fname forename forenames prénom vorname voornaam adı imię 名'),
+  firstName: setOf('firstname fname forename forenames prénom vorname voornaam ad adı imię 名'),
   middleName: setOf('middlename mname отчество'),
   lastName: setOf(
     'lastname lname surname apellido apellidos sobrenome cognome nachname familienname achternaam',
