@@ -41,17 +41,25 @@ let shared;
 beforeEach(() => {
   jest.useFakeTimers();
   getLocales.mockReturnValue([{ regionCode: 'IN' }]);
-  printToFileAsync.mockImplementation(async ({ html }) => fileAt(html, Paths.cache, 'Print', 'a1.pdf'));
+  printToFileAsync.mockImplementation(async ({ html }) =>
+    fileAt(html, Paths.cache, 'Print', 'a1.pdf'),
+  );
   shareAsync.mockImplementation(async (uri, { mimeType }) => {
     const file = new File(uri);
-    shared = { name: decodeURI(file.name), mimeType, text: Buffer.from(await file.bytes()).toString() };
+    shared = {
+      name: decodeURI(file.name),
+      mimeType,
+      text: Buffer.from(await file.bytes()).toString(),
+    };
   });
 });
 
 test('a picked file is read, and the copy of it deleted', async () => {
   const copy = pickedCopy();
   expect(await pick(copy)).toEqual({ fileName: 'class.csv', base64: 'T20=' });
-  expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: Platform.OS === 'android' });
+  expect(getDocumentAsync).toHaveBeenCalledWith({
+    copyToCacheDirectory: Platform.OS === 'android',
+  });
   expect(copy.exists).toBe(false);
 });
 
@@ -82,7 +90,11 @@ test("printing uses the region's paper, and closing the dialog is no failure", a
 
 test('a shared PDF has a readable name, and is then deleted', async () => {
   await exportPrintout(cards);
-  expect(shared).toEqual({ name: 'Login cards - 2 B Stars.pdf', mimeType: 'application/pdf', text: cards.html });
+  expect(shared).toEqual({
+    name: 'Login cards - 2 B Stars.pdf',
+    mimeType: 'application/pdf',
+    text: cards.html,
+  });
   expect(filesIn()).toHaveLength(Platform.OS === 'android' ? 1 : 0);
   jest.advanceTimersByTime(60_000);
   expect(filesIn()).toEqual([]);

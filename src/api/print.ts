@@ -1,17 +1,9 @@
 import { File } from 'expo-file-system';
-import { getLocales } from 'expo-localization';
 import { printAsync, printToFileAsync } from 'expo-print';
 
 import type { Printout } from '../domain/printing/printout';
 import { shareFile } from './files';
-
-const LETTER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO', 'VE'];
-
-/** In points. */
-function paperSize() {
-  const usesLetter = LETTER_REGIONS.includes(getLocales()[0].regionCode ?? '');
-  return usesLetter ? { width: 612, height: 792 } : { width: 595, height: 842 };
-}
+import { paperSize } from './region';
 
 /** Opens the print dialog, with no file made. False if it was closed unused, which only iOS tells. */
 export async function print({ html }: Printout): Promise<boolean> {

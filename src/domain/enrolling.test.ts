@@ -3,11 +3,19 @@ import fc from 'fast-check';
 import { planImport } from './enrolling';
 
 const rosterOf = (...names) =>
-  names.map((displayName, at) => ({ displayName, studentId: `s${at}`, username: `u${at}`, joinedAt: at }));
+  names.map((displayName, at) => ({
+    displayName,
+    studentId: `s${at}`,
+    username: `u${at}`,
+    joinedAt: at,
+  }));
 const listOf = (...names) => names.map((displayName) => ({ displayName }));
 
 test('a name matches the roster whatever its case, accents, punctuation or order', () => {
-  const { rows } = planImport(listOf('ONEIL, jose', 'रिया', 'राय'), rosterOf('José O’Neil', 'रिया'));
+  const { rows } = planImport(
+    listOf('ONEIL, jose', 'रिया', 'राय'),
+    rosterOf('José O’Neil', 'रिया'),
+  );
   expect(rows.map(({ match }) => match?.username)).toEqual(['u0', 'u1', undefined]);
 });
 
@@ -31,9 +39,13 @@ test('a child without a card is told from an older namesake', () => {
 
 test('an import stopped anywhere and planned again adds exactly the rest', () => {
   fc.assert(
-    fc.property(fc.array(fc.constantFrom('Om', 'om', 'Mia', 'Al Bo')), fc.nat(10), (names, stop) => {
-      const { newcomers } = planImport(listOf(...names), rosterOf(...names.slice(0, stop)));
-      expect(newcomers).toEqual(planImport(listOf(...names), []).newcomers.slice(stop));
-    }),
+    fc.property(
+      fc.array(fc.constantFrom('Om', 'om', 'Mia', 'Al Bo')),
+      fc.nat(10),
+      (names, stop) => {
+        const { newcomers } = planImport(listOf(...names), rosterOf(...names.slice(0, stop)));
+        expect(newcomers).toEqual(planImport(listOf(...names), []).newcomers.slice(stop));
+      },
+    ),
   );
 });

@@ -9,9 +9,25 @@ export const studentHeadings = ['Student', 'Username'];
  */
 const FORMULA = /^'*[=+\-@\t\r]/;
 
-/** Excel reads a CSV file as UTF-8 only if it starts with a byte-order mark. */
-export function csvOf(rows: (string | number | null)[][]): string {
-  return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: FORMULA })}\r\n`;
+export type Cell = string | number | null;
+
+/**
+ * Excel reads a file as UTF-8 only if it starts with a byte-order mark, and expects semicolons
+ * between cells wherever decimals are written with a comma.
+ */
+export function csvOf(rows: Cell[][], decimalComma: boolean): string {
+  const local = (cell: Cell) =>
+    decimalComma && typeof cell === 'number' ? String(cell).replace('.', ',') : cell;
+  const text = Papa.unparse(
+    rows.map((row) => row.map(local)),
+    {
+      delimiter: decimalComma ? ';' : ',',
+      escapeFormulae: FORMULA,
+      // Opened with the other separator, an unquoted "a;=1+1" would still start a formula.
+      quotes: (cell) => typeof cell === 'string' && /[,;]/.test(cell),
+    },
+  );
+  return `${Papa.BYTE_ORDER_MARK}${text}\r\n`;
 }
 
 /** A cell without the apostrophe that kept it from running as a formula. */

@@ -1,26 +1,24 @@
+import { figuresOf, linesIn, trendOf } from '../figures/attempts';
+import type { StudentRecord } from '../figures/completion';
+import type { DayRange } from '../figures/range';
 import { formatDay, formatPace, formatPercent, plural } from '../format';
+import type { FormulaId } from '../model/question';
 import { badgeCodes, type Badges } from '../model/score';
-import type { DayKey } from '../model/time';
 import { badgeDetails } from '../scoring/badges';
+import { streakLength } from '../scoring/streak';
 import { css, html, type Html } from './html';
 import { printoutOf, type Printout } from './printout';
+import { operationsTried, whatToPractise } from './reportContents';
 import { chartStyle, trendChart } from './trendChart';
 
 /** One child's figures. There is no place here for a rank, a class average or another name. */
 export interface ProgressReport {
-  studentName: string;
+  record: StudentRecord;
+  /** It ends today. */
+  range: DayRange;
+  weakFormulas: FormulaId[];
   batchName: string;
   teacherName: string;
-  from: DayKey;
-  to: DayKey;
-  drills: number;
-  accuracy: number | null;
-  msPerQuestion: number | null;
-  streak: number;
-  weeks: { start: DayKey; accuracy: number | null; msPerQuestion: number | null }[];
-  operations: { name: string; accuracy: number }[];
-  badges: Badges;
-  practise: { topic: string; advice: string }[];
 }
 
 const style = css`
@@ -124,7 +122,7 @@ const part = (title: string, hint: string | null, content: Html | Html[]) =>
     ${content}
   </div>`;
 
-const bar = ({ name, accuracy }: ProgressReport['operations'][number]) =>
+const bar = ({ name, accuracy }: { name: string; accuracy: number }) =>
   html`<div class="bar">
     <span>${name}</span>
     <div><div style="width: ${accuracy * 100}%"></div></div>
@@ -146,28 +144,32 @@ const badgeRow = (badges: Badges) =>
   </div>`;
 
 export function progressReportPrintout(report: ProgressReport): Printout {
-  const { from, to, weeks, operations } = report;
-  const trendOf = (field: 'accuracy' | 'msPerQuestion') =>
-    weeks.map((week) => ({ label: formatDay(week.start), value: week[field] }));
-  const topics = report.practise.map(
+  const { range, record } = report;
+  const { displayName, activity } = record.student;
+  const { accuracy, msPerQuestion, attempts } = figuresOf(linesIn(record.lines, range));
+  const weeks = trendOf(record.lines, range, 'week');
+  const weekly = (field: 'accuracy' | 'msPerQuestion') =>
+    weeks.map((week) => ({ label: formatDay(week.from), value: week[field] }));
+  const operations = operationsTried(activity);
+  const topics = whatToPractise(activity, report.weakFormulas).map(
     ({ topic, advice }) => html`<p class="topic"><b>${topic}</b><small>${advice}</small></p>`,
   );
   const bars = operations.length > 0 ? operations.map(bar) : html`<small>No drills yet.</small>`;
 
   const page = html`<div class="across">
-      ${figure('Accuracy', formatPercent(report.accuracy), 'of sums right')}
-      ${figure('Pace', formatPace(report.msPerQuestion), 'for each sum')}
-      ${figure('Drills', String(report.drills), 'in this period')}
-      ${figure('Streak', plural(report.streak, 'day'), 'of practice in a row')}
+      ${figure('Accuracy', formatPercent(accuracy), 'of sums right')}
+      ${figure('Pace', formatPace(msPerQuestion), 'for each sum')}
+      ${figure('Drills', String(attempts), 'in this period')}
+      ${figure('Streak', plural(streakLength(activity.streak, range.to), 'day'), 'of practice in a row')}
     </div>
     <div class="across wide">
-      ${part('Accuracy by week', 'higher is better', trendChart(trendOf('accuracy'), formatPercent, 1))}
-      ${part('Pace by week', 'lower is faster', trendChart(trendOf('msPerQuestion'), formatPace))}
+      ${part('Accuracy by week', 'higher is better', trendChart(weekly('accuracy'), formatPercent, 1))}
+      ${part('Pace by week', 'lower is faster', trendChart(weekly('msPerQuestion'), formatPace))}
     </div>
     <div class="across wide">
       ${part('Kinds of sum', 'right since joining', bars)} ${part('What to practise', null, topics)}
     </div>
-    ${part('Badges', null, badgeRow(report.badges))}
+    ${part('Badges', null, badgeRow(activity.badges))}
     <h2>Teacher’s note</h2>
     <p class="ruled"></p>
     <p class="ruled"></p>
@@ -175,12 +177,12 @@ export function progressReportPrintout(report: ProgressReport): Printout {
     <p class="signed"><bdi>${report.teacherName}</bdi></p>`;
 
   return printoutOf({
-    title: `Progress report - ${report.studentName}`,
-    heading: report.studentName,
+    title: `Progress report - ${displayName}`,
+    heading: displayName,
     captions: [
       'Progress report',
       report.batchName,
-      `${formatDay(from)} to ${formatDay(to)} ${to.slice(0, 4)}`,
+      `${formatDay(range.from)} to ${formatDay(range.to)} ${range.to.slice(0, 4)}`,
     ],
     style: html`${style}${chartStyle}`,
     pages: [page],

@@ -46,7 +46,11 @@ export function EntryCard({ onEdit, onInclude, ...row }: Props) {
         row.adding ? (
           <>
             <IconButton icon="pencil-outline" label={`Edit ${displayName}`} onPress={onEdit} />
-            <IconButton icon="close" label={`Leave out ${displayName}`} onPress={() => onInclude(false)} />
+            <IconButton
+              icon="close"
+              label={`Leave out ${displayName}`}
+              onPress={() => onInclude(false)}
+            />
           </>
         ) : (
           <Button

@@ -19,14 +19,20 @@ export function ListQuestions({ list, onChoose }: Props) {
           <Section title={`This file has names on ${sheets.length} sheets`} />
           <FilterPills
             label="Sheet"
-            options={sheets.map(({ name, count }, value) => ({ value, label: `${name} · ${count}` }))}
+            options={sheets.map(({ name, count }, value) => ({
+              value,
+              label: `${name} · ${count}`,
+            }))}
             value={sheet}
             onChange={(other) => onChoose({ sheet: other })}
           />
         </>
       )}
       {list.unclear ? (
-        <Section title="Which are the students’ names?" hint="This list can be read in more than one way.">
+        <Section
+          title="Which are the students’ names?"
+          hint="This list can be read in more than one way."
+        >
           {readings.map(({ label, samples }, reading) => (
             <ListCard
               key={reading}

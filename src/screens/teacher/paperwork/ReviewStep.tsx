@@ -47,7 +47,9 @@ export function ReviewStep({ list, roster, onConfirm, ...page }: ListStepProps) 
   const wanted = withCardless ? [...cardless, ...newcomers] : newcomers;
   const over = roster.length + newcomers.length - limits.studentsInBatch;
   const tooMany = `A batch holds up to ${limits.studentsInBatch} students. Leave out ${over} of these.`;
-  const lost = entries.filter(({ skipped }) => ['garbled', 'too-long'].includes(skipped?.reason ?? ''));
+  const lost = entries.filter(({ skipped }) =>
+    ['garbled', 'too-long'].includes(skipped?.reason ?? ''),
+  );
   const settled = !busy && !read?.list.unclear;
 
   async function save(typed: string) {
@@ -76,7 +78,11 @@ export function ReviewStep({ list, roster, onConfirm, ...page }: ListStepProps) 
       <ListPage
         {...page}
         title="Check the list"
-        actions={settled ? [{ icon: 'add', label: 'Add a name', onPress: () => setEditing('another') }] : []}
+        actions={
+          settled
+            ? [{ icon: 'add', label: 'Add a name', onPress: () => setEditing('another') }]
+            : []
+        }
         items={settled ? groups[tab] : undefined}
         keyOf={({ name }) => String(name.id)}
         renderItem={(row) => (

@@ -15,7 +15,12 @@ import { GroupRow } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { todaysLesson } from '../../../domain/abacus/syllabus';
 import { plural } from '../../../domain/format';
-import { answerKeyPrintout, setNameOf, worksheetPrintout, type Worksheet } from '../../../domain/printing/worksheet';
+import {
+  answerKeyPrintout,
+  setNameOf,
+  worksheetPrintout,
+  type Worksheet,
+} from '../../../domain/printing/worksheet';
 import { describePlan } from '../../../domain/questions/describe';
 import { withStyle } from '../../../domain/questions/formats';
 import { generatePaper } from '../../../domain/questions/generate';
@@ -42,7 +47,12 @@ function Pages({ sheet, hint, action }: { sheet: Worksheet; hint: string; action
         <PrintButtons what="worksheet" make={() => worksheetPrintout(sheet)} />
       </Card>
       <Card gap="xs">
-        <GroupRow icon="key-outline" hue="green" title="Answer key" hint={`${set} · For you only`} />
+        <GroupRow
+          icon="key-outline"
+          hue="green"
+          title="Answer key"
+          hint={`${set} · For you only`}
+        />
         <PrintButtons what="answer key" make={() => answerKeyPrintout(sheet)} />
       </Card>
     </Section>
@@ -85,7 +95,10 @@ function FromSettings({ batchId, ...start }: NonNullable<TeacherRoutes['Workshee
       onPress={() =>
         setPlan({
           ...plan,
-          sections: plan.sections.map(({ questionCount }) => ({ ...todaysLesson(batch), questionCount })),
+          sections: plan.sections.map(({ questionCount }) => ({
+            ...todaysLesson(batch),
+            questionCount,
+          })),
         })
       }
     />
