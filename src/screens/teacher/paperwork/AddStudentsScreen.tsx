@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { batchReads } from '../../../api/reads/batches';
-import { commonReads } from '../../../api/reads/common';
 import { Page } from '../../../components/layout/Page';
 import { LoadState } from '../../../components/Loadable';
 import { Dialog } from '../../../components/overlays/Dialog';
 import type { TeacherProps } from '../../navigation/routes';
 import { useLeaveGuard } from '../../shared/useLeaveGuard';
 import { useLive } from '../../shared/useLive';
+import { useBatch } from '../useBatches';
 import { CardsStep } from './CardsStep';
 import { NamesStep } from './NamesStep';
 import { ReviewStep } from './ReviewStep';
@@ -34,7 +34,7 @@ const warnings = {
 
 export function AddStudentsScreen({ navigation, route }: TeacherProps<'AddStudents'>) {
   const { batchId } = route.params;
-  const batchName = useLive(commonReads.batch(batchId)).data?.name ?? '';
+  const batchName = useBatch(batchId).data?.name ?? '';
   const roster = useLive(batchReads.roster(batchId));
   const list = useDraftList(batchId);
   const job = useImport(batchId);
