@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { limits } from '../limits';
-import type { JoinCode } from '../model/batch';
+import { freePracticeCaps, type JoinCode } from '../model/batch';
 import { formulas, id, name, newId, password, within } from './fields';
 
 const level = within(limits.level);
@@ -17,7 +17,7 @@ export const batchRequests = {
     level: level.optional(),
     taught: formulas.optional(),
     timeZone: timeZone.optional(),
-    freePracticeCap: z.int().min(0).max(10_000).nullable().optional(),
+    freePracticeCap: within(freePracticeCaps).nullable().optional(),
     archived: z.boolean().optional(),
   }),
   /** Gives the code another 30 days; with `replace`, voids it and makes a new one. */

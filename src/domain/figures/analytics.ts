@@ -1,3 +1,4 @@
+import { alphabetical } from '../alphabetical';
 import type { Enrollment } from '../model/rollup';
 import type { CalendarEntry } from '../model/task';
 import type { DayKey, Millis } from '../model/time';
@@ -71,8 +72,11 @@ export function studentFigures(register: Register, record: StudentRecord): Stude
   };
 }
 
+/** By name. */
 export const everyStudent = (register: Register) =>
-  register.records.map((record) => studentFigures(register, record));
+  alphabetical(register.records, ({ student }) => student.displayName).map((record) =>
+    studentFigures(register, record),
+  );
 
 /** Both reasons come first, then the least accurate, then the most due dates missed. */
 export function needingAttention(students: readonly StudentFigures[]): StudentFigures[] {
@@ -94,4 +98,12 @@ export function improving(students: readonly StudentFigures[]) {
   return students
     .flatMap(({ student, gain }) => (gain ? { student, gain } : []))
     .sort((a, b) => kind(a.gain) - kind(b.gain) || b.gain.size - a.gain.size);
+}
+
+/** Those with a task not done, the most first. */
+export function behindWithTasks<T extends Pick<Figures, 'completion'>>(
+  students: readonly T[],
+): T[] {
+  const left = ({ completion }: T) => completion.of - completion.done;
+  return students.filter((one) => left(one) > 0).sort((a, b) => left(b) - left(a));
 }

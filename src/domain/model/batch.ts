@@ -1,6 +1,8 @@
 import type { FormulaId } from './question';
 import type { Millis, Zone } from './time';
 
+export const freePracticeCaps = { min: 0, max: 10_000 } as const;
+
 /** `batches/{b}` */
 export interface Batch {
   id: string;

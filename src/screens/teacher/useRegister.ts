@@ -4,15 +4,17 @@ import { batchReads } from '../../api/reads/batches';
 import { addDays, dayOf, MINUTE, monthOf } from '../../domain/calendar';
 import type { Register } from '../../domain/figures/analytics';
 import { lastChangeBy, recordsOf, tasksIn } from '../../domain/figures/completion';
-import { monthsOf, type DayRange } from '../../domain/figures/range';
+import { lastDays, monthsOf, type DayRange } from '../../domain/figures/range';
 import type { Batch } from '../../domain/model/batch';
 import { derived, useLive, useLiveEach, type Live } from '../shared/useLive';
 import { useNow } from '../shared/useNow';
 
 const LAST_MONTH = '9999-12';
 
-/** Months older than this are too bulky to keep on the device. */
-const DAYS_STORED = 30;
+/** The span that every screen shows at first. Older months are too bulky to keep on the device. */
+export const USUAL_DAYS = 30;
+
+export const useToday = ({ zone }: Batch) => dayOf(useNow(MINUTE), zone);
 
 function useTasksIn({ id, zone }: Batch, { from, to }: DayRange) {
   const time = useNow(MINUTE);
@@ -35,7 +37,7 @@ function useTasksIn({ id, zone }: Batch, { from, to }: DayRange) {
 export function useRegister(batch: Batch, range: DayRange): Live<Register> {
   const set = useTasksIn(batch, range);
   const roster = useLive(batchReads.roster(batch.id));
-  const storedFrom = monthOf(addDays(dayOf(useNow(MINUTE), batch.zone), -DAYS_STORED));
+  const storedFrom = monthOf(addDays(useToday(batch), -USUAL_DAYS));
   const dueMonths = set.data?.tasks.map(({ dueDay }) => monthOf(dueDay)) ?? [];
   const months = useLiveEach(
     [...new Set([...monthsOf(range), ...dueMonths])].map((month) =>
@@ -52,7 +54,10 @@ export function useRegister(batch: Batch, range: DayRange): Live<Register> {
   return derived(register, set, roster, months);
 }
 
-/** The same for one student. It has no record once they have left the batch. */
+export const useUsualRegister = (batch: Batch) =>
+  useRegister(batch, lastDays(USUAL_DAYS, useToday(batch)));
+
+/** One student's register. It has no record once they have left the batch. */
 export function useStudentRegister(
   batch: Batch,
   studentId: string,

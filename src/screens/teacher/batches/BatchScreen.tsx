@@ -1,2 +1,124 @@
-// Not built yet.
-export const BatchScreen = () => null;
+import { useCallback, useState } from 'react';
+
+import { EmptyState } from '../../../components/EmptyState';
+import { Choice } from '../../../components/forms/Choice';
+import { FilterPills } from '../../../components/forms/FilterPills';
+import { SearchField } from '../../../components/forms/SearchField';
+import { ListPage } from '../../../components/layout/ListPage';
+import { MINUTE } from '../../../domain/calendar';
+import type { RosterOrder } from '../../../domain/figures/roster';
+import type { Batch } from '../../../domain/model/batch';
+import { BatchBoard } from '../../board/BatchBoard';
+import type { TeacherProps } from '../../navigation/routes';
+import { useNow } from '../../shared/useNow';
+import { WithBatch } from '../WithBatch';
+import { ArchivedNotice } from './Archiving';
+import { BatchShortcuts } from './BatchShortcuts';
+import { JoinCodeCard } from './JoinCodeCard';
+import { RosterRow } from './RosterRow';
+import { useRoster } from './useRoster';
+import { describeLevel } from './wording';
+
+const orders = [
+  { value: 'name', label: 'Name' },
+  { value: 'leastAccurate', label: 'Lowest accuracy' },
+  { value: 'leastActive', label: 'Least active' },
+  { value: 'mostAccurate', label: 'Highest accuracy' },
+  { value: 'latestActive', label: 'Recently active' },
+] as const;
+
+export function BatchScreen({ route, navigation }: TeacherProps<'Batch'>) {
+  return (
+    <WithBatch batchId={route.params.batchId} title="Batch">
+      {(batch) => <BatchDetail batch={batch} navigation={navigation} />}
+    </WithBatch>
+  );
+}
+
+interface Props extends Pick<TeacherProps<'Batch'>, 'navigation'> {
+  batch: Batch;
+}
+
+function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) {
+  const batchId = batch.id;
+  const [view, setView] = useState<'roster' | 'board'>('roster');
+  const [search, setSearch] = useState('');
+  const [order, setOrder] = useState<RosterOrder>('name');
+  const { students, size, standings } = useRoster(batch, search, order);
+  // To the minute, so that typing a search redraws no row.
+  const now = Math.floor(useNow(MINUTE) / MINUTE) * MINUTE;
+  const openStudent = useCallback(
+    (studentId: string) => navigate('Student', { batchId, studentId }),
+    [navigate, batchId],
+  );
+  const roster = view === 'roster' ? students : undefined;
+
+  return (
+    <ListPage
+      title={batch.name}
+      subtitle={describeLevel(batch.level)}
+      onBack={goBack}
+      actions={[
+        {
+          icon: 'stats-chart-outline',
+          label: 'Batch analytics',
+          onPress: () => popTo('Tabs', { screen: 'Analytics', params: { batchId } }),
+        },
+        {
+          icon: 'settings-outline',
+          label: 'Batch settings',
+          onPress: () => navigate('BatchSettings', { batchId }),
+        },
+      ]}
+      hero={batch.archived ? undefined : <JoinCodeCard batch={batch} />}
+      source={roster}
+      items={roster?.data}
+      keyOf={({ studentId }) => studentId}
+      renderItem={(student) => (
+        <RosterRow
+          student={student}
+          standing={standings.get(student.studentId)}
+          now={now}
+          onOpen={openStudent}
+        />
+      )}
+      empty={
+        size > 0 ? (
+          <EmptyState
+            compact
+            icon="search-outline"
+            title="Nobody by that name"
+            action={{ label: 'Show everyone', onPress: () => setSearch('') }}
+          />
+        ) : (
+          <EmptyState
+            compact
+            icon="people-outline"
+            title="No students yet"
+            hint={batch.archived ? undefined : 'Share the join code, or add students from a list.'}
+          />
+        )
+      }
+    >
+      {batch.archived ? <ArchivedNotice batchId={batchId} /> : <BatchShortcuts batchId={batchId} />}
+      <Choice
+        label="Show"
+        hideLabel
+        fill
+        options={[
+          { value: 'roster', label: `Students (${batch.studentCount})` },
+          { value: 'board', label: 'Leaderboard' },
+        ]}
+        value={view}
+        onChange={setView}
+      />
+      {view === 'board' && <BatchBoard batchId={batchId} />}
+      {roster && (size > 1 || search !== '') && (
+        <>
+          <SearchField label="Search students" value={search} onChangeText={setSearch} />
+          <FilterPills label="Sort by" options={orders} value={order} onChange={setOrder} />
+        </>
+      )}
+    </ListPage>
+  );
+}

@@ -1,0 +1,37 @@
+import type { Enrollment } from '../model/rollup';
+import {
+  behindWithTasks,
+  everyStudent,
+  improving,
+  needingAttention,
+  type Register,
+} from './analytics';
+import { completionOf, countsIn, type Completion } from './completion';
+import { weekAround } from './range';
+
+/** A batch in one look. Each list starts with the student who stands out most. */
+export interface Glance {
+  thisWeek: Completion;
+  /** Those with a task of this week still to do. */
+  notDone: Enrollment[];
+  needAttention: Enrollment[];
+  improving: Enrollment[];
+}
+
+export function glanceAt(register: Register): Glance {
+  const { tasks, records, today } = register;
+  const week = weekAround(today);
+  const weeksTasks = tasks.filter((task) => countsIn(task, week, today));
+  const students = everyStudent(register);
+  const weeksWork = records.map((record) => ({
+    student: record.student,
+    completion: completionOf(weeksTasks, [record]),
+  }));
+  const who = (rows: { student: Enrollment }[]) => rows.map(({ student }) => student);
+  return {
+    thisWeek: completionOf(weeksTasks, records),
+    notDone: who(behindWithTasks(weeksWork)),
+    needAttention: who(needingAttention(students)),
+    improving: who(improving(students)),
+  };
+}

@@ -1,0 +1,26 @@
+import { getAllCountries, getTimezone } from 'countries-and-timezones';
+
+import { alphabetical } from './alphabetical';
+
+// The list comes from a library because Hermes has no `Intl.supportedValuesOf`.
+
+export interface ZoneChoice {
+  name: string;
+  country: string;
+}
+
+const cityOf = (name: string) => name.slice(name.lastIndexOf('/') + 1).replace(/_/g, ' ');
+
+/** `Kolkata (UTC+05:30)`, with the offset outside summer time. */
+export function describeZone(name: string): string {
+  const zone = getTimezone(name);
+  return zone?.countries.length ? `${cityOf(name)} (UTC${zone.utcOffsetStr})` : name;
+}
+
+/** A zone that several countries share is listed under each. */
+export function zoneChoices(): ZoneChoice[] {
+  const choices = Object.values(getAllCountries()).flatMap(({ name: country, timezones }) =>
+    timezones.map((name) => ({ name, country })),
+  );
+  return alphabetical(choices, ({ country }) => country);
+}

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+
+import { Chart } from '../../../components/charts/Chart';
+import { Grid } from '../../../components/layout/Grid';
+import { Section } from '../../../components/Section';
+import { registerTrend, type Figures, type Register } from '../../../domain/figures/analytics';
+import { rateOf } from '../../../domain/figures/completion';
+import { stepFor } from '../../../domain/figures/range';
+import { formatDay, formatPace, formatPercent } from '../../../domain/format';
+import { formatConsistency } from './Headlines';
+
+export function Trends({ register }: { register: Register }) {
+  const periods = useMemo(() => registerTrend(register), [register]);
+  const series = (figure: (period: Figures) => number | null) =>
+    periods.map((period) => ({ label: formatDay(period.from), value: figure(period) }));
+
+  return (
+    <Section title="Trends" hint={`By ${stepFor(register.range)}`}>
+      <Grid gap="md" balanced>
+        <Chart
+          title="Accuracy"
+          points={series(({ accuracy }) => accuracy)}
+          format={formatPercent}
+          max={1}
+          hue="green"
+        />
+        <Chart
+          title="Time per question"
+          points={series(({ msPerQuestion }) => msPerQuestion)}
+          format={formatPace}
+        />
+        <Chart
+          title="Consistency"
+          points={series(({ consistency }) => consistency)}
+          format={formatConsistency}
+          max={100}
+          hue="violet"
+          emptyHint="It takes two attempts by one student."
+        />
+        <Chart
+          title="Completion"
+          kind="bar"
+          points={series(({ completion }) => rateOf(completion))}
+          format={formatPercent}
+          max={1}
+          hue="orange"
+          emptyHint="No task was due in these dates."
+        />
+      </Grid>
+    </Section>
+  );
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { TileGrid } from '../../../components/TileGrid';
+import type { TeacherProps } from '../../navigation/routes';
+
+const places = [
+  { route: 'AddStudents', icon: 'person-add', hue: 'green', title: 'Add students' },
+  { route: 'Syllabus', icon: 'book', hue: 'violet', title: 'Syllabus' },
+  { route: 'Reteach', icon: 'bulb', hue: 'amber', title: 'Reteach next' },
+  { route: 'Classroom', icon: 'easel', hue: 'orange', title: 'Classroom' },
+  { route: 'Worksheet', icon: 'print', hue: 'teal', title: 'Worksheet' },
+] as const;
+
+export function BatchShortcuts({ batchId }: { batchId: string }) {
+  const { navigate } = useNavigation<TeacherProps<'Batch'>['navigation']>();
+  const setTask = () => navigate('TaskEditor', { start: { batchIds: [batchId] } });
+  return (
+    <TileGrid
+      tiles={[
+        { icon: 'create', hue: 'blue', title: 'Set a task', onPress: setTask },
+        ...places.map(({ route, ...tile }) => ({
+          ...tile,
+          onPress: () => navigate(route, { batchId }),
+        })),
+      ]}
+    />
+  );
+}
