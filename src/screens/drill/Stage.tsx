@@ -14,6 +14,7 @@ import { useSize } from './useSize';
 import { WrittenQuestion } from './WrittenQuestion';
 
 const CORNER_WIDTH = 84;
+const cornerButton = { variant: 'quiet', compact: true } as const;
 
 interface Props {
   drill: DrillSetup;
@@ -56,16 +57,14 @@ export function Stage({ drill, current, controls }: Props) {
           )}
           <View style={[styles.corners, styles.foot]}>
             <Button
-              variant="quiet"
-              compact
+              {...cornerButton}
               icon="chevron-back"
               label="Back"
               disabled={current === 0}
               onPress={() => controls.press('back')}
             />
             <Button
-              variant="quiet"
-              compact
+              {...cornerButton}
               icon="play-skip-forward-outline"
               label="Skip"
               disabled={current === questions.length - 1}
@@ -75,14 +74,13 @@ export function Stage({ drill, current, controls }: Props) {
           {!isSprint(drill) && (
             <View style={[styles.corners, styles.head]}>
               <Button
-                variant="quiet"
-                compact
+                {...cornerButton}
                 icon="grid-outline"
                 label="All"
                 spokenLabel="All sums"
                 onPress={() => controls.ask('jump')}
               />
-              <Button variant="quiet" compact label="Submit" onPress={controls.submit} />
+              <Button {...cornerButton} label="Submit" onPress={controls.submit} />
             </View>
           )}
         </>

@@ -5,6 +5,7 @@ import { HeroCard } from '../../components/HeroCard';
 import { Row } from '../../components/layout/Stack';
 import { formatDuration, formatPace, formatPercent } from '../../domain/format';
 import type { Marks } from '../../domain/scoring/marking';
+import { passes } from '../../domain/scoring/passing';
 import { pointsOf } from '../../domain/scoring/points';
 import { ScoreRing } from './ScoreRing';
 import type { Result } from './useResult';
@@ -27,9 +28,9 @@ interface Props {
 }
 
 export function ResultHero({ result: { state, work, award }, marks, own, fresh }: Props) {
-  const { correct, total, reached, accuracy } = marks;
+  const { total, reached, accuracy } = marks;
   const { passPercent } = work.plan;
-  const passed = passPercent !== undefined && correct * 100 >= passPercent * total;
+  const passed = passPercent !== undefined && passes(marks, passPercent);
   const honoured = !!award && (award.newBest || award.badges.length > 0);
   const points = `${award ? pointsOf(award) : 0}${state === 'waiting' ? ' pending' : ''}`;
   const facts: Fact[] = [

@@ -23,12 +23,14 @@ const slateRoom = { width: SLATE - 12, height: SLATE - 20 };
 interface Props {
   plan: DrillPlan;
   starting: boolean;
+  disabled: boolean;
   onStart(): void;
-  onChange(): void;
+  /** Left out where the choices are already on screen. */
+  onChange?(): void;
 }
 
 /** The last choice, ready to go again with one tap. */
-export function ChoiceCard({ plan, starting, onStart, onChange }: Props) {
+export function ChoiceCard({ plan, starting, disabled, onStart, onChange }: Props) {
   const { sections, timeLimitSec } = plan;
   const time = timeLimitSec === null ? 'No clock' : formatDuration(timeLimitSec);
   return (
@@ -49,8 +51,17 @@ export function ChoiceCard({ plan, starting, onStart, onChange }: Props) {
         </Stack>
       </Row>
       <Row>
-        <Button variant="secondary" icon="options-outline" label="Change" onPress={onChange} />
-        <Button icon="play" label="Start" busy={starting} onPress={onStart} grow />
+        {onChange && (
+          <Button variant="secondary" icon="options-outline" label="Change" onPress={onChange} />
+        )}
+        <Button
+          icon="play"
+          label="Start"
+          busy={starting}
+          disabled={disabled}
+          onPress={onStart}
+          grow
+        />
       </Row>
     </HeroCard>
   );

@@ -53,7 +53,7 @@ export function PracticeTiles({ plan, onStart, onChoose }: Props) {
       icon: 'stopwatch',
       hue: 'orange',
       title: '1-minute sprint',
-      hint: best === null ? 'How many can you do?' : `Beat your best: ${best}`,
+      hint: best === null ? 'Set your first best' : `Beat your best: ${best}`,
       onPress: () => onStart(sprint),
     },
     batch && {
@@ -85,7 +85,7 @@ export function PracticeTiles({ plan, onStart, onChoose }: Props) {
     {
       ...formatLooks.paper,
       title: 'Papers',
-      hint: 'Just like a competition',
+      hint: 'Like a competition',
       onPress: () => onChoose(plan.sections.length > 1 ? plan : (papers[0]?.plan ?? plan)),
     },
   ];
