@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
+import type { AudioPlayer } from 'expo-audio';
 
 import { soundFiles, type Sound } from './soundFiles';
 
@@ -8,6 +8,8 @@ let modeSet: Promise<void> | undefined;
 
 /** Obeys the phone's silent switch, and leaves other apps' audio playing. */
 export async function playSound(sound: Sound): Promise<void> {
+  // Importing it starts the native audio module, which the app's first screen need not wait for.
+  const { createAudioPlayer, setAudioModeAsync } = await import('expo-audio');
   modeSet ??= setAudioModeAsync({ playsInSilentMode: false, interruptionMode: 'mixWithOthers' });
   await modeSet;
   const player = (players[sound] ??= createAudioPlayer(soundFiles[sound], {

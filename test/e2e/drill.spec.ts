@@ -3,13 +3,14 @@ import { classOf, make } from '../functions/support/school';
 import { expectAccessible } from '../support/browser/accessibility';
 import { answerSums, expectResult, padKey, readSum, solve } from '../support/browser/drill';
 import { expect, test } from '../support/browser/fixtures';
+import { airplaneMode, openTab, press, taskCard } from '../support/browser/phone';
 import { fillPlan, named } from '../support/browser/tasks';
 
 async function childWithTask(deviceOf, settings, options = undefined) {
   const { teacher, batch, students } = await classOf(['Riya']);
   await make.publish(teacher, [batch], { plan: planWith(settings, 300) });
   const page = await deviceOf(students[0], options);
-  return { page, card: page.getByRole('button', { name: 'Speed sums' }) };
+  return { page, card: taskCard(page, 'Speed sums') };
 }
 
 async function pressByKeyboard(page, button) {
@@ -91,32 +92,32 @@ test('practice remembers the last choice, and a sprint knows the best offline', 
 }) => {
   const { students } = await classOf(['Riya']);
   const page = await deviceOf(students[0]);
-  await page.getByRole('tab', { name: 'Practice' }).click();
+  await openTab(page, 'Practice');
   await expectAccessible(page);
-  await named(page, 'button', 'Change').click();
+  await press(page, 'Change');
   await fillPlan(page, { operations: ['Multiply'], questions: 5 });
-  await named(page, 'button', 'Close').click();
+  await press(page, 'Close');
   await expect(page.getByText('Multiply · 1 × 1 digits')).toBeVisible();
 
   await page.reload();
-  await page.getByRole('tab', { name: 'Practice' }).click();
-  await named(page, 'button', 'Start').click();
+  await openTab(page, 'Practice');
+  await press(page, 'Start');
   expect((await answerSums(page, 5))[0]).toContain('×');
   await expectResult(page, { score: '5 of 5', points: 2 });
   await expect(named(page, 'group', 'New badge: Sharp Mind')).toBeVisible();
 
-  await page.context().setOffline(true);
+  await airplaneMode(page, true);
   async function sprint(hint, count) {
-    await named(page, 'button', 'Done').click();
+    await press(page, 'Done');
     await page.getByRole('button', { name: hint }).click();
     await answerSums(page, count);
-    await named(page, 'button', 'Leave').click();
+    await press(page, 'Leave');
     await named(page.getByRole('dialog'), 'button', 'Leave').click();
   }
   await sprint('Set your first best', 2);
   await sprint('Beat your best: 2', 4);
   await expectResult(page, { score: '4 of 4', points: 7, pending: true });
   await expect(named(page, 'group', 'Personal best: 4 right answers')).toBeVisible();
-  await page.context().setOffline(false);
+  await airplaneMode(page, false);
   await expectResult(page, { score: '4 of 4', points: 7 });
 });

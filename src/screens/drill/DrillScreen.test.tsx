@@ -51,7 +51,8 @@ test('each finger presses the key under it, whichever view the phone reports', a
   await begin();
   View.prototype.measure.mockImplementation((report) => report(0, 0, 300, 240, 30, 400));
   const finger = (identifier, timestamp, pageX, pageY) => ({ identifier, timestamp, pageX, pageY });
-  const land = (view, ...changedTouches) => fireEvent(view, 'touchStart', { nativeEvent: { changedTouches } });
+  const land = (view, ...changedTouches) =>
+    fireEvent(view, 'touchStart', { nativeEvent: { changedTouches } });
 
   // Android: a thumb rests on the sum, and so every touch is reported there.
   const sum = screen.getByTestId('sum');
@@ -71,7 +72,8 @@ test('a hardware keyboard types, erases and confirms', async () => {
   await begin();
   const field = screen.getByTestId('hardware-keys', { includeHiddenElements: true });
   expect(field).toHaveProp('showSoftInputOnFocus', false);
-  for (const text of ['1', '1x', '1x23', '1x2']) fireEvent.changeText(field, field.props.defaultValue + text);
+  for (const text of ['1', '1x', '1x23', '1x2'])
+    fireEvent.changeText(field, field.props.defaultValue + text);
   expect(typed()).toHaveTextContent('12');
   fireEvent(field, 'submitEditing');
   expect(screen.getByText('Sum 2 of 10')).toBeOnTheScreen();

@@ -26,5 +26,7 @@ test('sound and haptics each follow their own switch, and sound the phone’s to
   await waitFor(() => expect(mockPlay).toHaveBeenCalled());
   expect(mockPlay).toHaveBeenCalledTimes(1);
   expect(notificationAsync).toHaveBeenCalledTimes(1);
-  expect(setAudioModeAsync).toHaveBeenCalledWith(expect.objectContaining({ playsInSilentMode: false }));
+  expect(setAudioModeAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ playsInSilentMode: false }),
+  );
 });

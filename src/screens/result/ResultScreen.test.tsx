@@ -31,15 +31,28 @@ async function openResult(household, params) {
 }
 
 test('a teacher sees lateness, the flag, both times and a slip, and nothing to practise', async () => {
-  const work = workWith('wrrs', { origin: { mode: 'assigned', taskId: 'a', kind: 'test', dueAt: 0 } });
+  const work = workWith('wrrs', {
+    origin: { mode: 'assigned', taskId: 'a', kind: 'test', dueAt: 0 },
+  });
   work.questions[0] = { index: 0, operator: 'add', operands: [11, 12, 51], answer: 74 };
   work.answers[0].given = 47;
   const award = { lines: [{ reason: 'correct', amount: 2 }], badges: [], newBest: false };
   const attempt = { ...work, award, late: true, flagged: true, receivedAt: work.finishedAt + 1e8 };
-  const { household } = await signedIn('meera@example.com', { documents: { 'attempts/x': attempt } });
+  const { household } = await signedIn('meera@example.com', {
+    documents: { 'attempts/x': attempt },
+  });
   await openResult(household, { attemptId: 'x', studentName: 'Riya' });
 
-  const shown = ['Riya', 'Late', 'Too fast', 'Finished', 'Received', '2 points earned', 'Add · 2 digits', /swapped places/];
+  const shown = [
+    'Riya',
+    'Late',
+    'Too fast',
+    'Finished',
+    'Received',
+    '2 points earned',
+    'Add · 2 digits',
+    /swapped places/,
+  ];
   for (const text of shown) expect(screen.getByText(text)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /mistakes|Practise/ })).toBeNull();
 });

@@ -25,7 +25,9 @@ describe('flash at the top grade', () => {
 
   function flashWith(frameMs) {
     let frames = 0;
-    jest.spyOn(global, 'requestAnimationFrame').mockImplementation((draw) => setTimeout(draw, frameMs(frames++)));
+    jest
+      .spyOn(global, 'requestAnimationFrame')
+      .mockImplementation((draw) => setTimeout(draw, frameMs(frames++)));
     const { seen } = play('flash', fifteen, 100);
     jest.advanceTimersByTime(60_000);
     expect(seen.rows.map(({ row }) => row)).toEqual(fifteen.flatMap((_, row) => [row, null]));
