@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, Platform, View } from 'react-native';
 
 import { radius, space } from '../config/tokens';
 import { Card } from './Card';
@@ -12,7 +12,9 @@ const PULSE_MS = 800;
 
 export function Skeleton({ rows = 3 }: { rows?: number }) {
   const styles = useStyles();
-  const still = useReducedMotion();
+  // In a browser each frame of a pulse is a React render. On a slow device those keep interrupting
+  // the suspended screen that this stands in for, and it never appears.
+  const still = useReducedMotion() || Platform.OS === 'web';
   const [opacity] = useState(() => new Animated.Value(1));
 
   useEffect(() => {
