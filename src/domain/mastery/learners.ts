@@ -1,3 +1,4 @@
+import { alphabetical } from '../alphabetical';
 import type { Enrollment, StudentMastery } from '../model/rollup';
 import { noMastery } from './mastery';
 
@@ -8,14 +9,11 @@ export type Learner = Named & StudentMastery;
 /** Everyone on the roster, and nobody who has left it. Those with the most weak formulas lead. */
 export function learnersOf(roster: readonly Named[], known: readonly StudentMastery[]): Learner[] {
   const byStudent = new Map(known.map(({ studentId, mastery }) => [studentId, mastery]));
-  return roster
+  return alphabetical(roster, ({ displayName }) => displayName)
     .map(({ studentId, displayName }) => ({
       studentId,
       displayName,
       mastery: byStudent.get(studentId) ?? noMastery,
     }))
-    .sort(
-      (a, b) =>
-        b.mastery.weak.length - a.mastery.weak.length || a.displayName.localeCompare(b.displayName),
-    );
+    .sort((a, b) => b.mastery.weak.length - a.mastery.weak.length);
 }
