@@ -11,7 +11,11 @@ const againstEmulators = (name) => ({
   ...inNode,
   displayName: name,
   testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
-  setupFiles: [seeding, '<rootDir>/test/support/emulators.ts'],
+  setupFiles: [
+    seeding,
+    '<rootDir>/test/support/emulators.ts',
+    '<rootDir>/test/support/requireIndexes.ts',
+  ],
 });
 
 /** Packages that ship only ES modules or JSX, by the start of their names. */
