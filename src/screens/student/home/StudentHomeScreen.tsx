@@ -2,8 +2,8 @@ import { FigureTiles } from '../../../components/FigureTiles';
 import { Page } from '../../../components/layout/Page';
 import { Loadable } from '../../../components/Loadable';
 import { Section } from '../../../components/Section';
+import { recentFigures } from '../../../domain/figures/attempts';
 import { formatPace, formatPercent, plural } from '../../../domain/format';
-import { sumOf } from '../../../domain/questions/numbers';
 import { useHousehold, useStudent } from '../../../store/hooks';
 import type { StudentTabProps } from '../../navigation/routes';
 import { StorageNotice } from '../../shared/StorageNotice';
@@ -13,8 +13,6 @@ import { HomeHero } from './HomeHero';
 import { ReminderNotice, UploadsNotice, usePushToasts } from './HomeNotices';
 import { TaskGroups } from './TaskGroups';
 import { useHomework } from './useHomework';
-
-const RECENT_DRILLS = 10;
 
 export function StudentHomeScreen({ navigation }: StudentTabProps<'Home'>) {
   const { stepOut } = useHousehold();
@@ -43,19 +41,17 @@ export function StudentHomeScreen({ navigation }: StudentTabProps<'Home'>) {
 }
 
 function RecentForm() {
-  const recent = useStudent().progress.recent.slice(-RECENT_DRILLS);
-  if (recent.length === 0) return null;
-  const accuracy = sumOf(recent.map((l) => l.correct)) / sumOf(recent.map((l) => l.total));
-  const paceMs = sumOf(recent.map((l) => l.durationMs)) / sumOf(recent.map((l) => l.reached));
+  const { attempts, accuracy, msPerQuestion } = recentFigures(useStudent().progress.recent);
+  if (attempts === 0) return null;
   return (
     <Section
       title="How you are doing"
-      hint={`Your last ${recent.length > 1 ? plural(recent.length, 'drill') : 'drill'}`}
+      hint={`Your last ${attempts > 1 ? plural(attempts, 'drill') : 'drill'}`}
     >
       <FigureTiles
         figures={[
           { label: 'Accuracy', value: formatPercent(accuracy), hue: 'green' },
-          { label: 'Time per sum', value: formatPace(paceMs), hue: 'blue' },
+          { label: 'Time per sum', value: formatPace(msPerQuestion), hue: 'blue' },
         ]}
       />
     </Section>
