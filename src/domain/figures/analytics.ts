@@ -6,13 +6,13 @@ import { consistencyOf, figuresOf, linesIn, meanOf, type AttemptFigures } from '
 import { concernsOf, type Concern } from './attention';
 import {
   completionOf,
-  countsIn,
   missedTasks,
   type Completion,
+  type DatedTask,
   type StudentRecord,
 } from './completion';
 import { gainOf, type Gain } from './improving';
-import { periodsOf, stepFor, type DayRange } from './range';
+import { during, periodsOf, stepFor, type DayRange } from './range';
 
 /** What some students of a batch were set, and what they did, between two days. */
 export interface Register {
@@ -20,8 +20,7 @@ export interface Register {
   /** Judges what is overdue. It may lag the clock, so it is not for showing. */
   now: Millis;
   today: DayKey;
-  /** From `tasksIn`. */
-  tasks: CalendarEntry[];
+  tasks: DatedTask[];
   /** Their lines cover whole months, so some lie outside `range`. */
   records: StudentRecord[];
 }
@@ -41,16 +40,13 @@ export interface StudentFigures extends Figures {
 
 /** The figures of the whole register, or of one period within it. */
 export function registerFigures(register: Register, period = register.range): Figures {
-  const { range, today, tasks, records } = register;
+  const { range, tasks, records } = register;
   // One day seldom holds ten attempts, so consistency looks back from the period's end.
   const soFar = { from: range.from, to: period.to };
   return {
     ...figuresOf(records.flatMap(({ lines }) => linesIn(lines, period))),
     consistency: meanOf(records.map(({ lines }) => consistencyOf(linesIn(lines, soFar)))),
-    completion: completionOf(
-      tasks.filter((task) => countsIn(task, period, today)),
-      records,
-    ),
+    completion: completionOf(period === range ? tasks : during(tasks, period), records),
   };
 }
 

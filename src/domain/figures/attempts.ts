@@ -2,7 +2,7 @@ import type { AttemptLine } from '../model/attempt';
 import type { StudentMonth } from '../model/rollup';
 import { sumOf } from '../questions/numbers';
 import { accuracyOf } from '../scoring/sums';
-import { inRange, periodsOf, type DayRange, type Step } from './range';
+import { during, periodsOf, type DayRange, type Step } from './range';
 
 // Lines are given oldest first. A figure with nothing behind it is null, never 0.
 
@@ -24,8 +24,7 @@ export function meanOf(figures: readonly (number | null)[]): number | null {
 export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
   months.flatMap(({ lines }) => lines ?? []).sort((a, b) => a.finishedAt - b.finishedAt);
 
-export const linesIn = (lines: readonly AttemptLine[], range: DayRange) =>
-  lines.filter(({ day }) => inRange(day, range));
+export const linesIn = (lines: readonly AttemptLine[], range: DayRange) => during(lines, range);
 
 export function figuresOf(lines: readonly AttemptLine[]): AttemptFigures {
   const paced = lines.filter(({ reached }) => reached > 0);

@@ -1,9 +1,10 @@
+import { dayOf } from '../calendar';
 import type { AttemptLine } from '../model/attempt';
 import type { Enrollment, StudentMonth } from '../model/rollup';
 import type { CalendarEntry, CalendarMonth } from '../model/task';
-import type { DayKey, Millis } from '../model/time';
+import type { DayKey, Millis, Zone } from '../model/time';
 import { linesOf } from './attempts';
-import { inRange, type DayRange } from './range';
+import { during, type DayRange } from './range';
 
 type SetTask = Pick<CalendarEntry, 'dueAt' | 'closedAt' | 'studentIds'>;
 
@@ -20,6 +21,9 @@ export interface Completion {
   done: number;
   of: number;
 }
+
+const entriesOf = (calendar: readonly CalendarMonth[]) =>
+  calendar.flatMap(({ tasks }) => Object.values(tasks));
 
 export function recordsOf(
   roster: readonly Enrollment[],
@@ -45,22 +49,23 @@ export function isSetFor(
   );
 }
 
-/** Whether a task counts in a range: it is due then, or it is running now and today is in the range. */
-export function countsIn(task: CalendarEntry, range: DayRange, today: DayKey): boolean {
-  const running = task.dueDay > today && task.closedAt === null;
-  return inRange(task.dueDay, range) || (running && inRange(today, range));
+/** A task counts on the day that it fell due or was closed, and until then on today. */
+export interface DatedTask extends CalendarEntry {
+  day: DayKey;
 }
 
 /** The opened tasks that count in a range, by due date. */
 export function tasksIn(
   calendar: readonly CalendarMonth[],
-  range: DayRange,
-  { now, today }: { now: Millis; today: DayKey },
-): CalendarEntry[] {
-  return calendar
-    .flatMap(({ tasks }) => Object.values(tasks))
-    .filter((task) => task.opensAt <= now && countsIn(task, range, today))
-    .sort((a, b) => a.dueAt - b.dueAt || (a.taskId < b.taskId ? -1 : 1));
+  zone: Zone,
+  { range, now, today }: { range: DayRange; now: Millis; today: DayKey },
+): DatedTask[] {
+  const opened = entriesOf(calendar).filter(({ opensAt }) => opensAt <= now);
+  const dated = opened.map((task) => {
+    const latest = task.closedAt === null ? today : dayOf(task.closedAt, zone);
+    return { ...task, day: task.dueDay < latest ? task.dueDay : latest };
+  });
+  return during(dated, range).sort((a, b) => a.dueAt - b.dueAt || (a.taskId < b.taskId ? -1 : 1));
 }
 
 /** Late work counts as done. */
@@ -99,8 +104,7 @@ export function missedTasks(
  * that passes this time need not work them out afresh at each tick.
  */
 export function lastChangeBy(calendar: readonly CalendarMonth[], now: Millis): Millis {
-  return calendar
-    .flatMap(({ tasks }) => Object.values(tasks))
+  return entriesOf(calendar)
     .flatMap(({ opensAt, dueAt }) => [opensAt, dueAt + 1])
     .reduce((latest, at) => (at <= now ? Math.max(latest, at) : latest), 0);
 }

@@ -6,8 +6,8 @@ import {
   needingAttention,
   type Register,
 } from './analytics';
-import { completionOf, countsIn, type Completion } from './completion';
-import { weekAround } from './range';
+import { completionOf, type Completion } from './completion';
+import { during, weekSoFar } from './range';
 
 /** A batch in one look. Each list starts with the student who stands out most. */
 export interface Glance {
@@ -20,8 +20,7 @@ export interface Glance {
 
 export function glanceAt(register: Register): Glance {
   const { tasks, records, today } = register;
-  const week = weekAround(today);
-  const weeksTasks = tasks.filter((task) => countsIn(task, week, today));
+  const weeksTasks = during(tasks, weekSoFar(today));
   const students = everyStudent(register);
   const weeksWork = records.map((record) => ({
     student: record.student,

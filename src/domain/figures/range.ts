@@ -7,16 +7,20 @@ export interface DayRange {
   to: DayKey;
 }
 
+/** The span that every screen shows at first. It never touches more than two months' roll-ups. */
+export const USUAL_DAYS = 28;
+
 export type Step = 'day' | 'week' | 'month';
 
-export const inRange = (day: DayKey, { from, to }: DayRange) => from <= day && day <= to;
+export const during = <T extends { day: DayKey }>(items: readonly T[], { from, to }: DayRange) =>
+  items.filter(({ day }) => from <= day && day <= to);
 
 export const lastDays = (count: number, today: DayKey): DayRange => ({
   from: addDays(today, 1 - count),
   to: today,
 });
 
-export const weekAround = (day: DayKey): DayRange => lastDays(7, addDays(weekOf(day), 6));
+export const weekSoFar = (today: DayKey): DayRange => ({ from: weekOf(today), to: today });
 
 /** The finest step that gives a chart no more points than a phone can show. */
 export function stepFor({ from, to }: DayRange): Step {

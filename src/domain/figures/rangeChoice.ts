@@ -1,13 +1,12 @@
-import { weekOf } from '../calendar';
 import { formatDay } from '../format';
 import type { DayKey } from '../model/time';
-import { lastDays, type DayRange } from './range';
+import { lastDays, weekSoFar, type DayRange } from './range';
 
 /** This week, the last so many days, or two dates in either order. */
 export type RangeChoice = 'week' | number | DayRange;
 
 export function rangeFor(choice: RangeChoice, today: DayKey): DayRange {
-  if (choice === 'week') return { from: weekOf(today), to: today };
+  if (choice === 'week') return weekSoFar(today);
   if (typeof choice === 'number') return lastDays(choice, today);
   return choice.from <= choice.to ? choice : { from: choice.to, to: choice.from };
 }

@@ -1,35 +1,26 @@
 import { useMemo } from 'react';
 
 import { batchReads } from '../../api/reads/batches';
-import { addDays, dayOf, MINUTE, monthOf } from '../../domain/calendar';
+import { calendarFor, monthsFor } from '../../api/reads/register';
+import { dayOf, MINUTE, monthOf } from '../../domain/calendar';
 import type { Register } from '../../domain/figures/analytics';
 import { lastChangeBy, recordsOf, tasksIn } from '../../domain/figures/completion';
-import { lastDays, monthsOf, type DayRange } from '../../domain/figures/range';
+import { lastDays, USUAL_DAYS, type DayRange } from '../../domain/figures/range';
 import type { Batch } from '../../domain/model/batch';
 import { derived, useLive, useLiveEach, type Live } from '../shared/useLive';
 import { useNow } from '../shared/useNow';
-
-const LAST_MONTH = '9999-12';
-
-/** The span that every screen shows at first. Older months are too bulky to keep on the device. */
-export const USUAL_DAYS = 30;
 
 export const useToday = ({ zone }: Batch) => dayOf(useNow(MINUTE), zone);
 
 function useTasksIn({ id, zone }: Batch, { from, to }: DayRange) {
   const time = useNow(MINUTE);
   const today = dayOf(time, zone);
-  // A task that is running today counts, whichever month it is due in.
-  const calendar = useLive(
-    batchReads.calendar(id, monthOf(from), to < today ? monthOf(to) : LAST_MONTH),
-  );
+  const calendar = useLive(calendarFor(id, from));
   const now = lastChangeBy(calendar.data ?? [], time);
   const set = useMemo(() => {
-    const range = { from, to };
-    return (
-      calendar.data && { range, now, today, tasks: tasksIn(calendar.data, range, { now, today }) }
-    );
-  }, [calendar.data, from, to, now, today]);
+    const when = { range: { from, to }, now, today };
+    return calendar.data && { ...when, tasks: tasksIn(calendar.data, zone, when) };
+  }, [calendar.data, zone, from, to, now, today]);
   return derived(set, calendar);
 }
 
@@ -37,13 +28,7 @@ function useTasksIn({ id, zone }: Batch, { from, to }: DayRange) {
 export function useRegister(batch: Batch, range: DayRange): Live<Register> {
   const set = useTasksIn(batch, range);
   const roster = useLive(batchReads.roster(batch.id));
-  const storedFrom = monthOf(addDays(useToday(batch), -USUAL_DAYS));
-  const dueMonths = set.data?.tasks.map(({ dueDay }) => monthOf(dueDay)) ?? [];
-  const months = useLiveEach(
-    [...new Set([...monthsOf(range), ...dueMonths])].map((month) =>
-      batchReads.month(batch.id, month, month < storedFrom ? 'never' : undefined),
-    ),
-  );
+  const months = useLiveEach(monthsFor(batch.id, range, set.data?.tasks ?? [], useToday(batch)));
   const register = useMemo(
     () =>
       set.data &&

@@ -7,8 +7,8 @@ import type { DayKey } from '../../../domain/model/time';
 
 const options = [
   { value: 'week', label: 'This week' },
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
+  { value: 28, label: '4 weeks' },
+  { value: 84, label: '12 weeks' },
   { value: 365, label: 'Year' },
   { value: 'dates', label: 'Pick dates', icon: 'calendar-outline' },
 ] as const;
