@@ -1,15 +1,14 @@
-import { amountOf, formulaName, signed } from '../../domain/abacus/formulas';
+import { formulaName } from '../../domain/abacus/formulas';
 import { masteredFormulasOf, statusOf, type Mastery } from '../../domain/mastery/mastery';
 import { formulaIds } from '../../domain/model/question';
-import { Card } from '../Card';
-import { DayCell } from '../DayCells';
+import { Card, Divider } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Grid } from '../layout/Grid';
 import { Stack } from '../layout/Stack';
 import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { families, LARGEST_FAMILY } from './families';
-import { StatusKey, statusLooks } from './StatusMark';
+import { FormulaSign, StatusKey, statusLooks, StatusMark } from './StatusMark';
 
 /** How one student stands with every formula. */
 export function FormulaMap({ mastery }: { mastery: Mastery | undefined }) {
@@ -42,19 +41,25 @@ export function FormulaMap({ mastery }: { mastery: Mastery | undefined }) {
           </Text>
           <Grid columns={LARGEST_FAMILY} gap="xs">
             {formulas.map((formula) => {
-              const { word, ...look } = statusLooks[statusOf(mastery, formula)];
+              const status = statusOf(mastery, formula);
               return (
-                <DayCell
+                <Stack
                   key={formula}
-                  text={signed(amountOf(formula))}
-                  label={`${formulaName(formula)}: ${word}`}
-                  {...look}
-                />
+                  accessible
+                  role="img"
+                  aria-label={`${formulaName(formula)}: ${statusLooks[status].word}`}
+                  gap="none"
+                  align="center"
+                >
+                  <FormulaSign formula={formula} />
+                  <StatusMark status={status} />
+                </Stack>
               );
             })}
           </Grid>
         </Stack>
       ))}
+      <Divider />
       <StatusKey />
     </Card>
   );

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { sizes, space } from '../../config/tokens';
-import { amountOf, formulaName, signed } from '../../domain/abacus/formulas';
+import { formulaName } from '../../domain/abacus/formulas';
 import type { Learner } from '../../domain/mastery/learners';
 import { statusOf } from '../../domain/mastery/mastery';
 import type { FormulaId } from '../../domain/model/question';
@@ -15,7 +15,7 @@ import { Text } from '../Text';
 import { themedStyles } from '../theme/themedStyles';
 import { Touchable } from '../Touchable';
 import { families, LARGEST_FAMILY, type Family } from './families';
-import { MARK_SIZE, statuses, StatusKey, statusLooks, StatusMark } from './StatusMark';
+import { FormulaSign, MARK_SIZE, statuses, StatusKey, statusLooks, StatusMark } from './StatusMark';
 
 const NAME_WIDTH = 80;
 const FAMILY_WIDTH = LARGEST_FAMILY * (MARK_SIZE + 2);
@@ -53,11 +53,7 @@ export function MasteryGrid({ learners, startAt, onOpen }: Props) {
             <View>
               <View aria-hidden style={styles.row}>
                 <Cells shown={shown} titled>
-                  {(formula) => (
-                    <Text variant="caption" bold tabular maxFontSizeMultiplier={1.3}>
-                      {signed(amountOf(formula))}
-                    </Text>
-                  )}
+                  {(formula) => <FormulaSign formula={formula} />}
                 </Cells>
               </View>
               {rows.map((learner) => (

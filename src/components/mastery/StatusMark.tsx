@@ -1,7 +1,9 @@
 import { View } from 'react-native';
 
 import { radius, space, type Hue } from '../../config/tokens';
+import { amountOf, signed } from '../../domain/abacus/formulas';
 import type { FormulaStatus } from '../../domain/mastery/mastery';
+import type { FormulaId } from '../../domain/model/question';
 import { Icon, type IconName } from '../Icon';
 import { Row } from '../layout/Stack';
 import { Text } from '../Text';
@@ -26,6 +28,15 @@ export function StatusMark({ status }: { status: FormulaStatus }) {
     <View style={[styles.mark, styles[status]]}>
       {icon && <Icon name={icon} size={15} tone={status === 'weak' ? 'onBrand' : hue} />}
     </View>
+  );
+}
+
+/** Heads a formula's mark, or its column of marks. */
+export function FormulaSign({ formula }: { formula: FormulaId }) {
+  return (
+    <Text variant="caption" bold tabular maxFontSizeMultiplier={1.3}>
+      {signed(amountOf(formula))}
+    </Text>
   );
 }
 

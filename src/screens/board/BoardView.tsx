@@ -32,6 +32,7 @@ interface RankingProps {
   atFirst: number;
   /** Stands in for the top three until somebody has scored. */
   noPoints: ReactNode;
+  underPodium?: ReactNode;
 }
 
 interface Props extends RankingProps {
@@ -71,7 +72,13 @@ function LastUpdated({ status, updatedAt }: Live<unknown>) {
   );
 }
 
-function Ranking({ rows, ownId, atFirst, noPoints }: RankingProps & { rows: BoardRow[] }) {
+function Ranking({
+  rows,
+  ownId,
+  atFirst,
+  noPoints,
+  underPodium,
+}: RankingProps & { rows: BoardRow[] }) {
   const ranked = rows.map(({ studentId, accuracy, ...row }): Performer => ({
     ...row,
     id: studentId,
@@ -97,7 +104,19 @@ function Ranking({ rows, ownId, atFirst, noPoints }: RankingProps & { rows: Boar
   );
   return (
     <Reordering ids={ranked.map(({ id }) => id)}>
-      {others ? <Columns left={podium} right={others} /> : podium}
+      {others ? (
+        <Columns
+          left={
+            <>
+              {podium}
+              {underPodium}
+            </>
+          }
+          right={others}
+        />
+      ) : (
+        podium
+      )}
     </Reordering>
   );
 }

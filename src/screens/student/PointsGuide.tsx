@@ -42,25 +42,31 @@ const ways = [
   },
 ] as const;
 
+export function WaysToEarn() {
+  return (
+    <Stack gap="none">
+      {ways.map(({ points, ...way }) => (
+        <GroupRow
+          key={way.title}
+          {...way}
+          trailing={
+            <Text variant="title" tone="good" tabular>
+              +{points}
+            </Text>
+          }
+        />
+      ))}
+    </Stack>
+  );
+}
+
 export function PointsGuide({ onClose }: { onClose(): void }) {
   const caps = useOwnBatches().batches.flatMap(({ name, freePracticeCap: cap }) =>
     cap === null ? [] : `The ${name} board takes ${plural(cap, 'free-practice point')} a day.`,
   );
   return (
     <Sheet title="How to earn points" onClose={onClose}>
-      <Stack gap="none">
-        {ways.map(({ points, ...way }) => (
-          <GroupRow
-            key={way.title}
-            {...way}
-            trailing={
-              <Text variant="title" tone="good" tabular>
-                +{points}
-              </Text>
-            }
-          />
-        ))}
-      </Stack>
+      <WaysToEarn />
       <Text variant="small" tone="secondary">
         The weekly board starts again every Monday. With equal points, the more accurate student
         comes first. {caps.join(' ')}

@@ -5,6 +5,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/forms/FilterPills';
 import { Page } from '../../../components/layout/Page';
 import { Loadable, shownData } from '../../../components/Loadable';
+import { RowGroup } from '../../../components/RowGroup';
+import { useLayout } from '../../../components/theme/useLayout';
 import { spokenRow } from '../../../components/TopPerformers';
 import type { BoardRow } from '../../../domain/scoring/board';
 import { nextGoal } from '../../../domain/scoring/boardWords';
@@ -16,12 +18,13 @@ import type { StudentTabProps } from '../../navigation/routes';
 import { useAction } from '../../shared/useAction';
 import { useBoard, type BoardSpan } from '../../shared/useBoard';
 import { JoinBatchSheet } from '../JoinBatchSheet';
-import { PointsGuide } from '../PointsGuide';
+import { PointsGuide, WaysToEarn } from '../PointsGuide';
 import { useOwnBatches } from '../useOwnBatches';
 
 export function LeaderboardScreen({ navigation }: StudentTabProps<'Leaderboard'>) {
   const dispatch = useAppDispatch();
   const { uid } = useSession();
+  const { isTablet } = useLayout();
   const { source, batches, chosen } = useOwnBatches();
   const [span, setSpan] = useState<BoardSpan>('week');
   const [sheet, setSheet] = useState<'points' | 'join' | null>(null);
@@ -55,6 +58,13 @@ export function LeaderboardScreen({ navigation }: StudentTabProps<'Leaderboard'>
           onSpanChange={setSpan}
           ownId={uid}
           atFirst={30}
+          underPodium={
+            isTablet && (
+              <RowGroup title="How to earn points">
+                <WaysToEarn />
+              </RowGroup>
+            )
+          }
           noPoints={
             <EmptyState
               compact
