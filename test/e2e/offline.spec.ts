@@ -77,8 +77,14 @@ test('a killed test resumes by the wall clock, and is submitted once when its ti
   await moveTo(20);
   await expect.poll(() => secondsLeft(first)).toBeLessThan(40);
 
+  // The first reading is the one that counts, however long this test takes to look.
+  await first.context().addInitScript(() => {
+    const note = () => (window.firstReading ??= document.querySelector('[role=timer]')?.ariaLabel);
+    new MutationObserver(note).observe(document, { childList: true, subtree: true });
+  });
   const second = await restart(first, () => clock.setFixedTime(startedAt + 35 * SECOND));
-  await expect(second.getByRole('timer')).toContainText(/0:2[456]/);
+  // The start is known only to the second that the countdown shows.
+  await expect.poll(() => second.evaluate(() => window.firstReading)).toMatch(/^2[456] s left/);
   await expect(shown(second, 'Sum 5 of 10')).toBeVisible();
 
   const third = await restart(second, () => moveTo(90));
