@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { drill } from '../functions/support/scores';
 import { classOf, docs, make } from '../functions/support/school';
 import { expectAccessible } from '../support/browser/accessibility';
+import { chooseStudentAction } from '../support/browser/batches';
 import { expect, test } from '../support/browser/fixtures';
 import { airplaneMode, fillIn, openTab, press, restart, shown } from '../support/browser/phone';
 import { workbookOf } from '../support/workbook';
@@ -171,15 +172,15 @@ test('paperwork: a worksheet, its key, a report, a new card and a gradebook', as
   await press(page, 'Back');
 
   await open(page, 'Om Rao');
-  await press(page, 'Student actions');
-  await open(page.getByRole('dialog'), 'Progress report');
+
+  await chooseStudentAction(page, 'Progress report');
   const report = (await printed(page, 'Print report')).locator('.page');
   await expect(report).toContainText(/Om Rao.*Accuracy\s*80%/s);
   await expect(report).not.toContainText('=1+1');
   await page.keyboard.press('Escape');
 
-  await press(page, 'Student actions');
-  await open(page.getByRole('dialog'), 'Reset password');
+
+  await chooseStudentAction(page, 'Reset password');
   await press(page, 'Reset password');
   expect(await loginOn(await printed(page, 'Print login card'))).toEqual({
     username: students[0].username,

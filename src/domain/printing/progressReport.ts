@@ -1,6 +1,7 @@
 import { figuresOf, linesIn, trendOf } from '../figures/attempts';
 import type { StudentRecord } from '../figures/completion';
 import type { DayRange } from '../figures/range';
+import { operationsTried } from '../figures/roster';
 import { formatDay, formatPace, formatPercent, plural } from '../format';
 import type { FormulaId } from '../model/question';
 import { badgeCodes, type Badges } from '../model/score';
@@ -8,7 +9,7 @@ import { badgeDetails } from '../scoring/badges';
 import { streakLength } from '../scoring/streak';
 import { css, html, type Html } from './html';
 import { printoutOf, type Printout } from './printout';
-import { operationsTried, whatToPractise } from './reportContents';
+import { whatToPractise } from './reportContents';
 import { chartStyle, trendChart } from './trendChart';
 
 /** One child's figures. There is no place here for a rank, a class average or another name. */

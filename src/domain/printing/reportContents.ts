@@ -1,11 +1,10 @@
 import { formulaName, formulaWords } from '../abacus/formulas';
 import { addDays, weekOf } from '../calendar';
 import type { DayRange } from '../figures/range';
-import { operations, type FormulaId } from '../model/question';
+import { operationsTried } from '../figures/roster';
+import type { FormulaId } from '../model/question';
 import type { Activity } from '../model/rollup';
 import type { DayKey } from '../model/time';
-import { operationNames } from '../questions/describe';
-import { accuracyOf } from '../scoring/sums';
 
 export const REPORT_WEEKS = 8;
 const MOST_TOPICS = 3;
@@ -17,14 +16,6 @@ export const reportRange = (today: DayKey): DayRange => ({
   from: addDays(weekOf(today), 7 * (1 - REPORT_WEEKS)),
   to: today,
 });
-
-export function operationsTried({ byOperation }: Activity) {
-  return operations.flatMap((operation) => {
-    const score = byOperation[operation];
-    if (!score?.total) return [];
-    return { name: operationNames[operation], ...score, accuracy: accuracyOf(score) ?? 0 };
-  });
-}
 
 /** Weak formulas first, then weak operations. With neither, the advice is to keep going. */
 export function whatToPractise(activity: Activity, weakFormulas: FormulaId[]) {

@@ -6,7 +6,8 @@ import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { GroupRow } from '../../../components/RowGroup';
 import type { DayRange } from '../../../domain/figures/range';
-import { formatDay, plural } from '../../../domain/format';
+import { describeRange } from '../../../domain/figures/rangeChoice';
+import { plural } from '../../../domain/format';
 import type { Batch } from '../../../domain/model/batch';
 import { useAction } from '../../shared/useAction';
 import { useRegister } from '../useRegister';
@@ -30,7 +31,7 @@ export function GradebookSheet({ batch, range, onClose }: Props) {
   return (
     <Sheet
       title="Gradebook"
-      subtitle={`${batch.name} · ${formatDay(range.from)} to ${formatDay(range.to)}`}
+      subtitle={`${batch.name} · ${describeRange(range)}`}
       onClose={onClose}
       footer={
         <Button
