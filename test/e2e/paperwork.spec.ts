@@ -179,7 +179,6 @@ test('paperwork: a worksheet, its key, a report, a new card and a gradebook', as
   await expect(report).not.toContainText('=1+1');
   await page.keyboard.press('Escape');
 
-
   await chooseStudentAction(page, 'Reset password');
   await press(page, 'Reset password');
   expect(await loginOn(await printed(page, 'Print login card'))).toEqual({

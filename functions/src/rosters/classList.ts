@@ -47,8 +47,9 @@ function listOn({ rows }: Sheet, chosen?: number): SheetList | null {
     ...taken,
     readings: readings.map((each) => ({
       label: each.label,
+      // The last is among them, so that a reading of several columns shows its range.
       samples: takeNames(top, each)
-        .students.slice(0, SAMPLES)
+        .students.filter((_, at, { length }) => at < SAMPLES - 1 || at === length - 1)
         .map(({ displayName }) => displayName),
     })),
     reading: chosen ?? 0,

@@ -148,7 +148,10 @@ describe('asks', () => {
     const content = lines((name, n, parent) => `${n},${parent},${name}`);
     const list = await read(content);
     expect(list.unclear).toBe(true);
-    expect(list.readings[1]).toEqual({ label: 'Column C', samples: children.slice(0, 3) });
+    expect(list.readings[1]).toEqual({
+      label: 'Column C',
+      samples: [children[0], children[1], children[4]],
+    });
 
     const answered = await read(content, { reading: 1 });
     expect(namesOf(answered)).toEqual(children);

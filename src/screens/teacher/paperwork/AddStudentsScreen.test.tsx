@@ -14,7 +14,8 @@ async function press(name) {
 test('an import that stops part-way shows its cards, carries on, and prints them all', async () => {
   const { server } = await renderApp('meera@example.com');
   const names = Array.from({ length: 21 }, (_, at) => `Child ${at}`);
-  const sent = (wanted) => server.calls.filter(({ name }) => name === wanted).map(({ request }) => request);
+  const sent = (wanted) =>
+    server.calls.filter(({ name }) => name === wanted).map(({ request }) => request);
   server.replies.previewRoster = ({ source }) => ({
     students: source.text.split('\n').map((displayName) => ({ displayName })),
     skipped: [],
@@ -23,7 +24,11 @@ test('an import that stops part-way shows its cards, carries on, and prints them
   });
   server.replies.importStudents = ({ students }) => {
     if (sent('importStudents').length === 2) throw new Failure('offline');
-    const card = ({ displayName }) => ({ displayName, username: displayName.replace(' ', ''), password: 'mokabi47' });
+    const card = ({ displayName }) => ({
+      displayName,
+      username: displayName.replace(' ', ''),
+      password: 'mokabi47',
+    });
     return { cards: students.map(card) };
   };
 

@@ -62,6 +62,8 @@ export function AddStudentsScreen({ navigation, route }: TeacherProps<'AddStuden
       );
     }
     const shared = { ...page, list, roster: roster.data, onConfirm: job.start };
+    // Once there are corrections to lose, going back asks first.
+    if (list.draft?.corrected) return <ReviewStep {...shared} />;
     if (list.draft) return <ReviewStep {...shared} onBack={list.discard} />;
     return <NamesStep {...shared} pasted={pasted} onPaste={setPasted} />;
   }

@@ -117,7 +117,7 @@ export function CardsStep({ job, onPrinted, ...page }: Props) {
         <Notice
           kind="good"
           title={`${plural(cards.length, 'card')} ready`}
-          message="Print now: passwords are shown only this once."
+          message="Print now. Passwords show only once."
         />
       )}
       {!failure && confirming.failure && (

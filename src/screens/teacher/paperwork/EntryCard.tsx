@@ -45,7 +45,7 @@ export function EntryCard({ onEdit, onInclude, ...row }: Props) {
       actions={
         row.adding ? (
           <>
-            <IconButton icon="pencil-outline" label={`Edit ${displayName}`} onPress={onEdit} />
+            <IconButton icon="create-outline" label={`Edit ${displayName}`} onPress={onEdit} />
             <IconButton
               icon="close"
               label={`Leave out ${displayName}`}

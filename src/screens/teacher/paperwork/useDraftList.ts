@@ -15,6 +15,7 @@ export interface Entry extends ListedName {
 
 interface Draft {
   entries: Entry[];
+  corrected?: true;
   /** Absent for a single typed name, which is taken as it is. */
   read?: { source: Source; list: ClassList };
 }
@@ -37,7 +38,7 @@ export function useDraftList(batchId: string) {
   });
 
   const change = (edit: (entries: Entry[]) => Entry[]) =>
-    setDraft((earlier) => ({ ...earlier, entries: edit(earlier?.entries ?? []) }));
+    setDraft((earlier) => ({ ...earlier, corrected: true, entries: edit(earlier?.entries ?? []) }));
 
   return {
     draft,
