@@ -13,7 +13,7 @@ import {
 import { expect, test } from '../support/browser/fixtures';
 import { airplaneMode, press, taskCard } from '../support/browser/phone';
 import { standInVoice, watchFlash } from '../support/browser/series';
-import { named, publishTask } from '../support/browser/tasks';
+import { fillPlan, named, publishTask } from '../support/browser/tasks';
 
 const sevens = { index: 0, operator: 'mixed', operands: [7, 7, -3, 5], answer: 16 };
 const fourNumbers = { operations: ['Add & subtract'], digits: 1, rows: 4, questions: 5 };
@@ -129,4 +129,26 @@ test('a paper is worked in any order, and marked by section', async ({ deviceOf 
     /0\/30.*Not reached/,
     /3\/30.*4 reached.*75% right/,
   ]);
+});
+
+test('a teacher flashes sums for the room, and a tap shows each answer', async ({ deviceOf }) => {
+  const { teacher } = await classOf();
+  const page = await deviceOf(teacher, { viewport: { width: 1280, height: 720 } });
+  await press(page, 'Classroom');
+  await fillPlan(page, { digits: 2, rows: 4, speed: 0.3 });
+  const changes = await watchFlash(page);
+  await press(page, 'Start');
+  await page.getByText('What is the total?').click();
+
+  const numbers = (await changes()).flatMap(({ text }) => (text ? [Number(text)] : []));
+  expect(numbers).toHaveLength(4);
+  const answer = page.getByTestId('revealed');
+  await expect(answer).toHaveText(String(numbers.reduce((total, number) => total + number)));
+  expect((await answer.boundingBox()).height).toBeGreaterThan(360);
+  await expectAccessible(page);
+
+  await page.keyboard.press('Enter');
+  await expect(named(page, 'heading', 'Sum 2 of 10')).toBeVisible();
+  await press(page, 'Stop');
+  await expect(named(page, 'textbox', 'Rows')).toHaveValue('4');
 });

@@ -32,12 +32,15 @@ export const AnswerRow = memo(function AnswerRow({ question, answer, own }: Prop
   const { given, ms } = answer;
   const verdict = verdictOf(question, answer);
   const { icon, hue, word } = looks[verdict];
-  const slip = explainSlip(question, given);
+  // An answer that the clock cut short may be half typed, which is no slip.
+  const unfinished = answer.cutOff && verdict === 'wrong';
+  const meant = unfinished ? null : given;
+  const slip = explainSlip(question, meant);
 
   return (
     <Card
       testID="answer-row"
-      onPress={() => navigation.navigate('Replay', { question, given })}
+      onPress={() => navigation.navigate('Replay', { question, given: meant })}
       style={styles.row}
     >
       <IconWell icon={icon} hue={hue} size={34} />
@@ -50,7 +53,7 @@ export const AnswerRow = memo(function AnswerRow({ question, answer, own }: Prop
           {formatSum(question)} = <Text variant="heading">{question.answer}</Text>
         </Text>
         <Text variant="small" tone={hue} bold>
-          {word}
+          {unfinished ? 'Time ran out' : word}
           {given !== null && ` · ${own ? 'you answered' : 'answered'} ${given}`}
         </Text>
         {slip && (

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { plural } from '../../domain/format';
 import type { Award } from '../../domain/model/score';
 import { badgeDetails } from '../../domain/scoring/badges';
+import { badgeLooks } from '../shared/awardLooks';
 
 /** The best that an attempt beat and the badges that it won, if any. */
 export function Honours({ award, correct }: { award: Award; correct: number }) {
@@ -19,7 +20,12 @@ export function Honours({ award, correct }: { award: Award; correct: number }) {
             <Honour icon="trophy" kind="Personal best" name={plural(correct, 'right answer')} />
           )}
           {award.badges.map((code) => (
-            <Honour key={code} icon="ribbon" kind="New badge" name={badgeDetails[code].name} />
+            <Honour
+              key={code}
+              icon={badgeLooks[code].icon}
+              kind="New badge"
+              name={badgeDetails[code].name}
+            />
           ))}
         </Grid>
       </NavyCard>

@@ -1,23 +1,15 @@
 import { Chip } from '../../components/Chip';
-import type { IconName } from '../../components/Icon';
 import { GroupRow } from '../../components/RowGroup';
 import { Text } from '../../components/Text';
-import type { Hue } from '../../config/tokens';
 import { plural } from '../../domain/format';
 import type { Work } from '../../domain/model/attempt';
-import type { Award, PointReason } from '../../domain/model/score';
+import type { Award } from '../../domain/model/score';
 import { pointsOf } from '../../domain/scoring/points';
 import { explainAward } from '../../domain/scoring/pointWords';
 import { useAppSelector } from '../../store/hooks';
 import { selectOffline } from '../../store/slices/account';
+import { pointLooks } from '../shared/awardLooks';
 import { Panel } from './Panel';
-
-const looks: Record<PointReason, { icon: IconName; hue: Hue }> = {
-  correct: { icon: 'checkmark-circle', hue: 'green' },
-  completion: { icon: 'calendar', hue: 'blue' },
-  improvement: { icon: 'trending-up', hue: 'violet' },
-  streak: { icon: 'flame', hue: 'orange' },
-};
 
 interface Props {
   work: Work;
@@ -43,7 +35,7 @@ export function PointsCard({ work, award, pending, own }: Props) {
       {explainAward(work, award).map(({ reason, amount, title, detail }) => (
         <GroupRow
           key={reason}
-          {...looks[reason]}
+          {...pointLooks[reason]}
           title={title}
           hint={own ? detail : undefined}
           trailing={
