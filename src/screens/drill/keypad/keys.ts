@@ -18,7 +18,7 @@ export const shortRows: PadKey[][] = [
   [7, 8, 9, 'next'],
 ];
 
-export interface Bounds {
+interface Bounds {
   left: number;
   top: number;
   width: number;

@@ -6,7 +6,7 @@ const HALF_FRAME_MS = 8;
 /** Later than this, the app was out of sight. It carries on from there and does not race to catch up. */
 const STALL_MS = 500;
 
-export interface Playing {
+interface Playing {
   operands: readonly number[];
   msPerNumber: number;
   now(): number;
