@@ -65,7 +65,13 @@ const readers = [
   ['usernames/:username', nobody],
 ];
 
-const serverNotes = ['wrongGuesses/any', 'deletions/:student', 'moves/any', 'schedule/boards'];
+const serverNotes = [
+  'wrongGuesses/any',
+  'deletions/:student',
+  'moves/any',
+  'schedule/boards',
+  'batches/:batch/locks/import',
+];
 
 describe('a document', () => {
   it.each([...readers, ['assignments/:draft', teacher]])('%s is read by %j', async (path, who) => {

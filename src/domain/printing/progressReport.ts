@@ -1,6 +1,7 @@
 import { figuresOf, linesIn, trendOf } from '../figures/attempts';
 import type { StudentRecord } from '../figures/completion';
 import type { DayRange } from '../figures/range';
+import { describeRange } from '../figures/rangeChoice';
 import { operationsTried } from '../figures/roster';
 import { formatDay, formatPace, formatPercent, plural } from '../format';
 import type { FormulaId } from '../model/question';
@@ -180,11 +181,7 @@ export function progressReportPrintout(report: ProgressReport): Printout {
   return printoutOf({
     title: `Progress report - ${displayName}`,
     heading: displayName,
-    captions: [
-      'Progress report',
-      report.batchName,
-      `${formatDay(range.from)} to ${formatDay(range.to)} ${range.to.slice(0, 4)}`,
-    ],
+    captions: ['Progress report', report.batchName, describeRange(range)],
     style: html`${style}${chartStyle}`,
     pages: [page],
   });
