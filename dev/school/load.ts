@@ -76,5 +76,10 @@ export async function loadSchool(backend: Backend, email?: string) {
     await Promise.all(opened.map(({ liveThrough }) => liveThrough(day)));
   }
 
+  // The codes that the children joined with have run out by now.
+  for (const { batch } of opened) {
+    await make.call(teacher, 'renewJoinCode', { batchId: batch.id, replace: false });
+  }
+
   return { teacher, batches: opened.map(({ batch, students }) => ({ ...batch, students })) };
 }

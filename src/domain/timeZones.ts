@@ -14,7 +14,11 @@ const cityOf = (name: string) => name.slice(name.lastIndexOf('/') + 1).replace(/
 /** `Kolkata (UTC+05:30)`, with the offset outside summer time. */
 export function describeZone(name: string): string {
   const zone = getTimezone(name);
-  return zone?.countries.length ? `${cityOf(name)} (UTC${zone.utcOffsetStr})` : name;
+  if (!zone?.countries.length) return name;
+  // Devices still say Calcutta. But Amsterdam is an alias too, of a zone that it only shares.
+  const renamed = zone.aliasOf && getTimezone(zone.aliasOf);
+  const city = cityOf(renamed && renamed.countries.length === 1 ? renamed.name : name);
+  return `${city} (UTC${zone.utcOffsetStr})`;
 }
 
 /** A zone that several countries share is listed under each. */

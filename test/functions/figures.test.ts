@@ -80,7 +80,9 @@ async function play(history, timeZone) {
     const task = tasks.at(-1 - (which % 3));
     const seat = { batchId: batch.id, studentId: student.uid };
     const plan = planWith({ operations: ['add', 'multiply'], questionCount: 5 + which });
-    const work = { ...given, at: at - given.hoursOffline * HOUR, receivedAt: at };
+    // Everyone speeds up, so that some are found to be improving.
+    const msEach = Math.round(given.msEach * (1 - step / 80));
+    const work = { ...given, msEach, at: at - given.hoursOffline * HOUR, receivedAt: at };
     const send = ({ answers, ...upload }) =>
       drill.send(student, {
         ...upload,
@@ -130,7 +132,7 @@ test('every figure from the roll-ups equals the one worked out from the raw atte
         const { register } = await openAnalytics(batch, range, now);
         expect(rounded(registerFigures(register))).toEqual(rounded(raw.batch(range)));
         expect(rounded(byStudent(register))).toEqual(rounded(raw.students(range)));
-        for (const { from, to, ...figures } of registerTrend(register)) {
+        for (const { from, to, ...figures } of registerTrend(register).periods) {
           expect(rounded(figures)).toEqual(rounded(raw.batch(range, { from, to })));
         }
         for (const { reasons, gain } of Object.values(raw.students(range))) {

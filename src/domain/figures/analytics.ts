@@ -50,11 +50,21 @@ export function registerFigures(register: Register, period = register.range): Fi
   };
 }
 
-export const registerTrend = (register: Register) =>
-  periodsOf(register.range, stepFor(register.range)).map((period) => ({
+/** It starts with the first work in the range, so that a young batch is charted day by day. */
+export function registerTrend(register: Register) {
+  const { range, tasks, records } = register;
+  const work = during([...tasks, ...records.flatMap(({ lines }) => lines)], range);
+  const charted = {
+    from: work.reduce((first, { day }) => (day < first ? day : first), range.to),
+    to: range.to,
+  };
+  const step = stepFor(charted);
+  const periods = periodsOf(charted, step).map((period) => ({
     ...period,
     ...registerFigures(register, period),
   }));
+  return { step, periods };
+}
 
 export function studentFigures(register: Register, record: StudentRecord): StudentFigures {
   const { student, lines } = record;

@@ -21,6 +21,12 @@ export function meanOf(figures: readonly (number | null)[]): number | null {
   return known.length > 0 ? sumOf(known) / known.length : null;
 }
 
+/** Of the population. */
+export function varianceOf(values: readonly number[]): number {
+  const mean = sumOf(values) / values.length;
+  return sumOf(values.map((value) => (value - mean) ** 2)) / values.length;
+}
+
 export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
   months.flatMap(({ lines }) => lines ?? []).sort((a, b) => a.finishedAt - b.finishedAt);
 
@@ -43,9 +49,8 @@ export const recentFigures = (lines: readonly AttemptLine[]) =>
 export function consistencyOf(lines: readonly AttemptLine[]): number | null {
   const percents = lines.slice(-RECENT_ATTEMPTS).map((line) => 100 * (accuracyOf(line) ?? 0));
   if (percents.length < 2) return null;
-  const mean = sumOf(percents) / percents.length;
   // Percentages deviate by 50 at most, so this needs no floor.
-  return 100 - Math.sqrt(sumOf(percents.map((one) => (one - mean) ** 2)) / percents.length);
+  return 100 - Math.sqrt(varianceOf(percents));
 }
 
 export const trendOf = (lines: readonly AttemptLine[], range: DayRange, step: Step) =>

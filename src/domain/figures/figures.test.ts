@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+
 import { matching } from '../search';
 import { describeZone, zoneChoices } from '../timeZones';
 import { consistencyOf, figuresOf } from './attempts';
@@ -77,6 +79,17 @@ test('improving is more accurate, or faster and no less accurate', () => {
     null,
   ]);
 });
+
+test.each([4, 10, 30])(
+  'a child who stays at 80%% over %i drills is seldom called improving',
+  (count) => {
+    const times = (length, arbitrary) =>
+      fc.array(arbitrary, { minLength: length, maxLength: length });
+    const drill = times(10, fc.nat(4)).map((answers) => line(answers.filter(Boolean).length));
+    const children = fc.sample(times(count, drill), { numRuns: 400, unbiased: true });
+    expect(children.filter(gainOf).length / children.length).toBeLessThan(0.15);
+  },
+);
 
 test('a range is cut at Mondays and at firsts of the month', () => {
   const cuts = (from, to, step) => periodsOf({ from, to }, step).map(Object.values).map(String);

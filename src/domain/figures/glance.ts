@@ -1,3 +1,4 @@
+import { alphabetical } from '../alphabetical';
 import type { Enrollment } from '../model/rollup';
 import {
   behindWithTasks,
@@ -22,7 +23,7 @@ export function glanceAt(register: Register): Glance {
   const { tasks, records, today } = register;
   const weeksTasks = during(tasks, weekSoFar(today));
   const students = everyStudent(register);
-  const weeksWork = records.map((record) => ({
+  const weeksWork = alphabetical(records, ({ student }) => student.displayName).map((record) => ({
     student: record.student,
     completion: completionOf(weeksTasks, [record]),
   }));

@@ -1,10 +1,12 @@
 import { formatPace, formatPercent } from '../format';
 import type { AttemptLine } from '../model/attempt';
-import { figuresOf } from './attempts';
+import { sumOf } from '../questions/numbers';
+import { figuresOf, varianceOf } from './attempts';
 
 const FEWEST_ATTEMPTS = 4;
 const POINTS_MORE_ACCURATE = 5;
 const PERCENT_FASTER = 10;
+const STANDARD_ERRORS = 1.96;
 
 export interface Gain {
   in: 'accuracy' | 'pace';
@@ -14,21 +16,30 @@ export interface Gain {
   size: number;
 }
 
-/** Sets the later half of some attempts, oldest first, against the earlier half. */
-export function gainOf(lines: readonly AttemptLine[]): Gain | null {
-  if (lines.length < FEWEST_ATTEMPTS) return null;
-  const half = Math.floor(lines.length / 2);
-  const [earlier, later] = [figuresOf(lines.slice(0, half)), figuresOf(lines.slice(-half))];
-  if (earlier.accuracy === null || later.accuracy === null) return null;
+/** A figure over the earlier and the later half of the attempts. `clear`: the gap is not just luck. */
+function compareHalves(lines: readonly AttemptLine[], figure: 'accuracy' | 'msPerQuestion') {
+  const size = Math.floor(lines.length / 2);
+  const halves = [lines.slice(0, size), lines.slice(-size)];
+  const valueOf = (some: AttemptLine[]) => figuresOf(some)[figure] ?? 0;
+  const [before = 0, after = 0] = halves.map(valueOf);
+  const spread = sumOf(halves.map((half) => varianceOf(half.map((line) => valueOf([line])))));
+  const clear =
+    lines.length >= FEWEST_ATTEMPTS &&
+    Math.abs(after - before) > STANDARD_ERRORS * Math.sqrt(spread / (size - 1));
+  return { before, after, clear };
+}
 
-  const points = Math.round(100 * (later.accuracy - earlier.accuracy));
-  if (points >= POINTS_MORE_ACCURATE) {
-    return { in: 'accuracy', before: earlier.accuracy, after: later.accuracy, size: points };
+/** How a student has got better over some attempts, oldest first, if they have. */
+export function gainOf(lines: readonly AttemptLine[]): Gain | null {
+  const { clear: accuracyMoved, ...accuracy } = compareHalves(lines, 'accuracy');
+  const points = Math.round(100 * (accuracy.after - accuracy.before));
+  if (accuracyMoved && points >= POINTS_MORE_ACCURATE) {
+    return { in: 'accuracy', ...accuracy, size: points };
   }
-  const [before, after] = [earlier.msPerQuestion, later.msPerQuestion];
-  if (points < 0 || !before || !after) return null;
-  const size = Math.round(100 * (1 - after / before));
-  return size >= PERCENT_FASTER ? { in: 'pace', before, after, size } : null;
+  const paced = lines.filter(({ reached }) => reached > 0);
+  const { clear, ...pace } = compareHalves(paced, 'msPerQuestion');
+  const size = Math.round(100 * (1 - pace.after / pace.before));
+  return clear && points >= 0 && size >= PERCENT_FASTER ? { in: 'pace', ...pace, size } : null;
 }
 
 export function describeGain(gain: Gain): string {

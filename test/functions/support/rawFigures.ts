@@ -4,6 +4,7 @@ import { db } from '../../support/backend';
 
 const sum = (values) => values.reduce((a, b) => a + b, 0);
 const mean = (values) => (values.length ? sum(values) / values.length : null);
+const variance = (values) => mean(values.flatMap((a) => values.map((b) => (a - b) ** 2))) / 2;
 const all = async (query) => (await query.get()).docs.map((doc) => doc.data());
 
 function scoresOf(attempts) {
@@ -20,18 +21,31 @@ function scoresOf(attempts) {
 function steadiness(attempts) {
   const percents = attempts.slice(-10).map((one) => (100 * one.right) / one.asked);
   if (percents.length < 2) return null;
-  const squaredGaps = percents.flatMap((a) => percents.map((b) => (a - b) ** 2));
-  return Math.max(0, 100 - Math.sqrt(mean(squaredGaps) / 2));
+  return Math.max(0, 100 - Math.sqrt(variance(percents)));
+}
+
+function halvesOf(attempts, figure) {
+  const halves = [
+    attempts.filter((_, at) => at + 1 <= attempts.length / 2),
+    attempts.filter((_, at) => at >= attempts.length / 2),
+  ];
+  const [before, after] = halves.map((half) => scoresOf(half)[figure]);
+  const squaredError = sum(
+    halves.map((half) => variance(half.map((one) => scoresOf([one])[figure])) / (half.length - 1)),
+  );
+  const real = attempts.length >= 4 && (after - before) ** 2 > 1.96 ** 2 * squaredError;
+  return { before, after, real };
 }
 
 function gainIn(attempts) {
-  if (attempts.length < 4) return null;
-  const before = scoresOf(attempts.filter((_, at) => at + 1 <= attempts.length / 2));
-  const after = scoresOf(attempts.filter((_, at) => at >= attempts.length / 2));
-  const points = Math.round((after.accuracy - before.accuracy) * 100);
-  if (points >= 5) return 'accuracy';
-  const faster = after.msPerQuestion && after.msPerQuestion <= 0.905 * before.msPerQuestion;
-  return points >= 0 && faster ? 'pace' : null;
+  const accuracy = halvesOf(attempts, 'accuracy');
+  const pace = halvesOf(
+    attempts.filter((one) => one.reached),
+    'msPerQuestion',
+  );
+  const points = Math.round((accuracy.after - accuracy.before) * 100);
+  if (accuracy.real && points >= 5) return 'accuracy';
+  return pace.real && points >= 0 && pace.after <= 0.905 * pace.before ? 'pace' : null;
 }
 
 export async function rawFigures(teacher, batch, timeZone, now) {

@@ -37,3 +37,9 @@ export async function chooseStudentAction(
   await named(page, 'button', 'Student actions').click();
   await named(page, 'button', action).click();
 }
+
+/** A figure's tile, on Analytics or Student detail. */
+export const figure = (page: Page, label: string) => page.getByRole('group', { name: `${label}:` });
+
+export const listedUnder = (page: Page, list: 'Needs attention' | 'Improving' | 'Not done') =>
+  named(page, 'region', list).getByRole('button');

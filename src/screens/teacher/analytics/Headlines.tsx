@@ -27,7 +27,10 @@ export function Headlines({ figures }: { figures: Figures }) {
         {
           label: 'Completion',
           value: formatPercent(rateOf(completion)),
-          hint: completion.of > 0 ? `${completion.done}/${completion.of} done` : 'no tasks',
+          hint:
+            completion.of > 0
+              ? `${formatNumber(completion.done)}/${formatNumber(completion.of)} done`
+              : 'no tasks',
           hue: 'orange',
         },
       ]}

@@ -1,21 +1,18 @@
-import { useMemo } from 'react';
-
 import { Chart } from '../../../components/charts/Chart';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/Section';
 import { registerTrend, type Figures, type Register } from '../../../domain/figures/analytics';
 import { rateOf } from '../../../domain/figures/completion';
-import { stepFor } from '../../../domain/figures/range';
 import { formatDay, formatPace, formatPercent } from '../../../domain/format';
 import { formatConsistency } from './Headlines';
 
 export function Trends({ register }: { register: Register }) {
-  const periods = useMemo(() => registerTrend(register), [register]);
+  const { step, periods } = registerTrend(register);
   const series = (figure: (period: Figures) => number | null) =>
     periods.map((period) => ({ label: formatDay(period.from), value: figure(period) }));
 
   return (
-    <Section title="Trends" hint={`By ${stepFor(register.range)}`}>
+    <Section title="Trends" hint={`By ${step}`}>
       <Grid gap="md" balanced>
         <Chart
           title="Accuracy"

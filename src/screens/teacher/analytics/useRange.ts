@@ -11,8 +11,9 @@ import { useToday } from '../useRegister';
 export function useRange(batch: Batch) {
   const [value, onChange] = useState<RangeChoice>(USUAL_DAYS);
   const today = useToday(batch);
-  // A moved student's work can be older than the batch, and an upload is believed for a week.
-  const earliest = addDays(dayOf(useTeacher().createdAt, batch.zone), -7);
+  // No work is much older than the teacher's account. The margin leaves the usual range whole, so
+  // that it shares its reads with the other screens.
+  const earliest = addDays(dayOf(useTeacher().createdAt, batch.zone), -USUAL_DAYS);
   const chosen = rangeFor(value, today);
   return {
     chosen,

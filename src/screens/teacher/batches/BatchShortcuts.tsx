@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { TileGrid } from '../../../components/TileGrid';
+import { Card } from '../../../components/Card';
+import { Shortcuts } from '../../../components/Shortcuts';
 import type { TeacherProps } from '../../navigation/routes';
 
 const places = [
@@ -15,14 +16,16 @@ export function BatchShortcuts({ batchId }: { batchId: string }) {
   const { navigate } = useNavigation<TeacherProps<'Batch'>['navigation']>();
   const setTask = () => navigate('TaskEditor', { start: { batchIds: [batchId] } });
   return (
-    <TileGrid
-      tiles={[
-        { icon: 'create', hue: 'blue', title: 'Set a task', onPress: setTask },
-        ...places.map(({ route, ...tile }) => ({
-          ...tile,
-          onPress: () => navigate(route, { batchId }),
-        })),
-      ]}
-    />
+    <Card>
+      <Shortcuts
+        tiles={[
+          { icon: 'create', hue: 'blue', title: 'Set a task', onPress: setTask },
+          ...places.map(({ route, ...tile }) => ({
+            ...tile,
+            onPress: () => navigate(route, { batchId }),
+          })),
+        ]}
+      />
+    </Card>
   );
 }

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 
+import { Divider } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeroCard } from '../../../components/HeroCard';
 import { ListPage } from '../../../components/layout/ListPage';
 import { GroupRow, RowGroup } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
+import { Shortcuts } from '../../../components/Shortcuts';
 import { ShowMore } from '../../../components/ShowMore';
-import { TileGrid } from '../../../components/TileGrid';
 import { DASH, formatNumber, plural } from '../../../domain/format';
 import { sumOf } from '../../../domain/questions/numbers';
 import { useTeacher } from '../../../store/hooks';
@@ -32,14 +33,22 @@ export function BatchesScreen({ navigation: { navigate } }: TeacherTabProps<'Bat
   const open = (batchId: string) => navigate('Batch', { batchId });
 
   const shortcuts = (
-    <TileGrid
-      tiles={[
-        { icon: 'people', hue: 'violet', title: create.label, onPress: create.onPress },
-        { icon: 'create', hue: 'blue', title: 'New task', onPress: () => navigate('TaskEditor') },
-        { icon: 'easel', hue: 'orange', title: 'Classroom', onPress: () => navigate('Classroom') },
-        { icon: 'print', hue: 'teal', title: 'Worksheet', onPress: () => navigate('Worksheet') },
-      ]}
-    />
+    <>
+      <Divider />
+      <Shortcuts
+        tiles={[
+          { icon: 'people', hue: 'violet', title: create.label, onPress: create.onPress },
+          { icon: 'create', hue: 'blue', title: 'New task', onPress: () => navigate('TaskEditor') },
+          {
+            icon: 'easel',
+            hue: 'orange',
+            title: 'Classroom',
+            onPress: () => navigate('Classroom'),
+          },
+          { icon: 'print', hue: 'teal', title: 'Worksheet', onPress: () => navigate('Worksheet') },
+        ]}
+      />
+    </>
   );
 
   return (
@@ -59,7 +68,9 @@ export function BatchesScreen({ navigation: { navigate } }: TeacherTabProps<'Bat
               },
               { icon: 'school', hue: 'green', label: 'Students', value: count(students) },
             ]}
-          />
+          >
+            {active.length > 0 && shortcuts}
+          </HeroCard>
         }
         onRefresh={refresh.run}
         refreshing={refresh.busy}
@@ -97,7 +108,6 @@ export function BatchesScreen({ navigation: { navigate } }: TeacherTabProps<'Bat
         }
       >
         <StorageNotice />
-        {active.length > 0 && shortcuts}
         {active.length > 0 && <Section title="Your batches" />}
       </ListPage>
       <NewBatchSheet
