@@ -2,7 +2,6 @@ import {
   disableNetwork,
   doc,
   enableNetwork,
-  getDocFromServer,
   getDocsFromServer,
   onSnapshot,
   runTransaction,
@@ -46,10 +45,17 @@ export function documentBackend(db: Firestore): DocumentBackend {
       runTransaction(db, async (transaction) => void change(transaction), { maxAttempts: 1 }),
     );
 
+  /**
+   * Reads `path` in a request of its own. `getDocFromServer` shares the listen stream, so it
+   * rejects while that stream is backing off or `reconnect` is restarting it.
+   */
+  const fetchDocument = (path: string) =>
+    runTransaction(db, (transaction) => transaction.get(doc(db, path)), { maxAttempts: 1 });
+
   return {
     get: <Result>(read: Read<Result>) =>
       request(async () => {
-        if (read.kind === 'document') return plainData(await getDocFromServer(doc(db, read.path)));
+        if (read.kind === 'document') return plainData(await fetchDocument(read.path));
         return (await getDocsFromServer(queryFor(db, read))).docs.map(plainData);
       }) as Promise<Result>,
 
