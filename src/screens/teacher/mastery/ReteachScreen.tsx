@@ -1,13 +1,16 @@
 import { batchReads } from '../../../api/reads/batches';
 import { commonReads } from '../../../api/reads/common';
-import { Grid } from '../../../components/layout/Grid';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Columns } from '../../../components/layout/Columns';
 import { Page } from '../../../components/layout/Page';
 import { Loadable } from '../../../components/Loadable';
 import { Section } from '../../../components/Section';
 import { ShowMore } from '../../../components/ShowMore';
 import { DAY, monthOf } from '../../../domain/calendar';
 import { localDay } from '../../../domain/format';
-import { followUps } from '../../../domain/mastery/followUp';
+import { followUps, type FollowUp } from '../../../domain/mastery/followUp';
+import type { Millis } from '../../../domain/model/time';
 import type { TeacherProps } from '../../navigation/routes';
 import { derived, useLive } from '../../shared/useLive';
 import { useNow } from '../../shared/useNow';
@@ -41,34 +44,43 @@ export function ReteachScreen({ navigation, route }: TeacherProps<'Reteach'>) {
     <Page title="Reteach next" subtitle={batch.data?.name} onBack={navigation.goBack}>
       <Loadable source={derived(data, batch, students, calendar)}>
         {({ batch, groups, anyWork, set }) => (
-          <>
-            {groups.length === 0 ? (
-              <NothingToReteach anyWork={anyWork} />
-            ) : (
-              <Section title="Who slips on what" hint="Tap a mistake to see it on the abacus.">
-                <Grid gap="md">
-                  {groups.map((group) => (
-                    <GroupCard key={group.formula} batch={batch} group={group} alreadySet={set} />
-                  ))}
-                </Grid>
+          <Columns
+            left={
+              <Section title="Who slips on what" hint="Each mistake opens on the abacus">
+                {groups.length === 0 && <NothingToReteach anyWork={anyWork} />}
+                {groups.map((group) => (
+                  <GroupCard key={group.formula} batch={batch} group={group} alreadySet={set} />
+                ))}
               </Section>
-            )}
-            {set.length > 0 && (
-              <Section title="Did it work?" hint="A run of right answers mends a formula.">
-                <ShowMore items={set} atFirst={6} of="the tasks set">
-                  {(shown) => (
-                    <Grid gap="md">
-                      {shown.map((followUp) => (
-                        <FollowUpCard key={followUp.task.taskId} followUp={followUp} now={now} />
-                      ))}
-                    </Grid>
-                  )}
-                </ShowMore>
-              </Section>
-            )}
-          </>
+            }
+            right={<FollowUpSection items={set} now={now} />}
+          />
         )}
       </Loadable>
     </Page>
+  );
+}
+
+function FollowUpSection({ items, now }: { items: FollowUp[]; now: Millis }) {
+  return (
+    <Section title="Did it work?" hint="A run of right answers mends a formula">
+      {items.length === 0 && (
+        <Card>
+          <EmptyState
+            compact
+            icon="pulse-outline"
+            title="No practice set lately"
+            hint="Set practice for a group, and see here who has mended the formula."
+          />
+        </Card>
+      )}
+      <ShowMore items={items} atFirst={5} of="the tasks set">
+        {(visibleItems) =>
+          visibleItems.map((item) => (
+            <FollowUpCard key={item.task.taskId} followUp={item} now={now} />
+          ))
+        }
+      </ShowMore>
+    </Section>
   );
 }
