@@ -9,6 +9,7 @@ import { systemFont } from '../theme/systemFont';
 import { themedStyles } from '../theme/themedStyles';
 import { useTheme } from '../theme/ThemeProvider';
 import { useLayout } from '../theme/useLayout';
+import { WindowInsetsContext } from './windowInsets';
 
 type WithOutline<Name> = Name extends `${infer Filled extends IconName}-outline` ? Filled : never;
 type TabGlyph = WithOutline<IconName>;
@@ -39,7 +40,17 @@ function BesideTabs({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
   const { isWide } = useLayout();
   const rest = useMemo(() => ({ ...insets, [isWide ? 'left' : 'bottom']: 0 }), [insets, isWide]);
-  return <SafeAreaInsetsContext value={rest}>{children}</SafeAreaInsetsContext>;
+  return (
+    <WindowInsetsContext value={insets}>
+      <SafeAreaInsetsContext value={rest}>{children}</SafeAreaInsetsContext>
+    </WindowInsetsContext>
+  );
+}
+
+/** Fills the rail's top inset with the brand colour, because the status bar's text is white. */
+function RailStatusBarBackground() {
+  const styles = useStyles();
+  return <View style={[styles.statusBarBackground, { height: useSafeAreaInsets().top }]} />;
 }
 
 const screenLayout = ({ children }: { children: ReactElement }) => (
@@ -62,6 +73,7 @@ export function useTabLook() {
     tabBarActiveBackgroundColor: colors.card,
     tabBarLabelStyle: { ...typeScale.caption, fontFamily: systemFont },
     tabBarIconStyle: BEAD,
+    tabBarBackground: isWide ? () => <RailStatusBarBackground /> : undefined,
     // Without the rail's usual margins, four tabs fit beside a phone that lies on its side.
     tabBarItemStyle: { marginVertical: 0 },
     tabBarStyle: [
@@ -79,7 +91,8 @@ export function useTabLook() {
   return { screenOptions, screenLayout };
 }
 
-const useStyles = themedStyles(({ hues }) => ({
+const useStyles = themedStyles(({ colors, hues }) => ({
+  statusBarBackground: { backgroundColor: colors.brand },
   bead: { ...BEAD, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
   chosen: { backgroundColor: hues.blue.wash },
 }));

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
 import { radius, space } from '../../config/tokens';
+import { useWindowInsets } from '../layout/windowInsets';
 import { Rise } from '../Rise';
 import { themedStyles } from '../theme/themedStyles';
+import { OverlayHost } from './OverlayHost';
 
 interface Props {
   label: string;
@@ -17,16 +18,9 @@ interface Props {
 /** A panel over a dimmed screen. Android's back button, Escape and a tap outside all close it. */
 export function Overlay({ label, onClose, centred, maxWidth, children }: Props) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useWindowInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={label}
-      onRequestClose={() => onClose()}
-    >
+    <OverlayHost label={label} onClose={onClose}>
       {/* Not a Pressable, which a browser would focus ahead of the panel's own controls. */}
       <View
         onStartShouldSetResponder={() => true}
@@ -46,7 +40,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children }: Props) 
           style={[
             styles.through,
             centred ? styles.middle : styles.foot,
-            { paddingTop: top + space.xl },
+            { paddingTop: top + space.xl, marginLeft: left, marginRight: right },
           ]}
         >
           <Rise
@@ -63,7 +57,7 @@ export function Overlay({ label, onClose, centred, maxWidth, children }: Props) 
           </Rise>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </OverlayHost>
   );
 }
 
