@@ -110,7 +110,8 @@ export function SwitchRow({ value, onChange, disabled, ...wording }: SwitchRowPr
       </Pressable>
       <View>
         <Switch
-          aria-label={wording.title}
+          // The native `Switch` ignores `aria-label`.
+          accessibilityLabel={wording.title}
           value={value}
           onValueChange={onChange}
           disabled={disabled}

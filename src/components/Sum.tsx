@@ -27,10 +27,11 @@ export function sumFontSize(question: Shown, box: { width: number; height: numbe
 }
 
 /** The type of a sum, for setting an answer in line with it. */
-export const sumType = (fontSize: number) => ({
-  fontSize,
-  lineHeight: Math.floor(fontSize * LINE),
-});
+export function sumType(size: number) {
+  // `size` can be 0 in split-screen mode, and Android throws unless `fontSize` is positive.
+  const fontSize = Math.max(1, size);
+  return { fontSize, lineHeight: Math.floor(fontSize * LINE) };
+}
 
 interface Props {
   question: Shown;

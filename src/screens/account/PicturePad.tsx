@@ -45,6 +45,7 @@ export function PicturePad({ wrong, onPicked }: Props) {
     <Stack gap="lg" style={styles.pad}>
       <Row
         justify="center"
+        accessible
         role="img"
         aria-label={`${picked.length} of ${LOCK_LENGTH} pictures picked`}
       >
