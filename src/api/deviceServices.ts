@@ -18,10 +18,19 @@ function onWake(handler: () => void) {
   };
 }
 
+function addBackgroundListener(listener: () => void) {
+  // `inactive` counts too: iOS can terminate the app from the app switcher.
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
 export const deviceServices: Omit<Services, 'connect'> = {
   storage: AsyncStorage,
   openCipher,
   onWake,
+  addBackgroundListener,
   removeLeftoverFiles,
   newId: randomUUID,
   now: () => Date.now(),

@@ -1,10 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
 
+// Disables NetInfo's requests to an external host. `configure` removes all listeners, so it runs once.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** A change is only a hint to try again. The app never takes it as a reason not to try. */
 export function watchNetwork(onChange: () => void): () => void {
-  // Left on, NetInfo pings an outside host.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
-
   let last: string | undefined;
   return NetInfo.addEventListener(({ type, isConnected }) => {
     // NetInfo also reports on subscribing, and when only the signal strength has changed.

@@ -11,6 +11,8 @@ export interface Services {
   openCipher(): Promise<Cipher>;
   /** Calls back when the connection may have changed, or the app returns to the foreground. */
   onWake(handler: () => void): () => void;
+  /** Calls `listener` when the app leaves the foreground. Returns an unsubscribe function. */
+  addBackgroundListener(listener: () => void): () => void;
   /** Deletes any class list or login cards that a crash left on the device. */
   removeLeftoverFiles(): void;
   newId(): string;

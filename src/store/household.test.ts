@@ -28,6 +28,17 @@ test('started offline, the stored tasks are there and ready, and stay', async ()
   expect(stateOf(reopened).account.offline).toBe(true);
 });
 
+test('moving to the background persists the drill without waiting for a timer', async () => {
+  const { phone, household } = await signedIn('riya');
+  startPractice(household);
+  await pass(4000);
+  answerFirst(household, 1);
+  phone.moveToBackground();
+  await new Promise(jest.requireActual('node:timers').setImmediate);
+  const { answers, questions } = stateOf(await phone.launch()).drill.run;
+  expect(answers[0].given).toBe(questions[0].answer);
+});
+
 test("a removed student's device keeps nothing of the batch", async () => {
   const { server, phone } = await signedIn('riya', { documents: taskDocuments('a') });
   server.put({ 'users/s1': { ...server.documents['users/s1'], batchIds: [], memberships: [] } });

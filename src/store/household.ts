@@ -177,6 +177,12 @@ export async function openHousehold(services: Services) {
     services.removeLeftoverFiles();
   }, CHORES_AFTER_MS);
 
+  // redux-persist writes from a timer, and Android suspends timers in the background.
+  const removeBackgroundListener = services.addBackgroundListener(() => {
+    void active?.session.flush();
+    void persistor.flush();
+  });
+
   return {
     store,
     connect: connections.open,
@@ -190,6 +196,7 @@ export async function openHousehold(services: Services) {
     startAfresh,
     async close() {
       clearTimeout(chores);
+      removeBackgroundListener();
       active?.leave();
       await Promise.all([...sessions.keys()].map(closeSession));
       persistor.pause();

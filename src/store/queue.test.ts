@@ -98,7 +98,7 @@ test.each([0, 1, 2, 3, 4])(
 
 test('with no room at all the child is told, and the attempt is sent from memory', async () => {
   const { server, phone, household } = await signedIn();
-  phone.room = 0;
+  phone.storageCapacity = 0;
   const id = practise(household);
   await pass();
   expect(household.store.getState().storageTrouble).toBe('storage-full');
@@ -108,10 +108,10 @@ test('with no room at all the child is told, and the attempt is sent from memory
 test('an attempt that found no room is stored once there is some', async () => {
   const { server, phone, household } = await signedIn();
   server.become({ online: false });
-  phone.room = 0;
+  phone.storageCapacity = 0;
   const id = practise(household);
   await pass();
-  phone.room = Infinity;
+  phone.storageCapacity = Infinity;
   await pass(MINUTE);
   expect(stateOf(await phone.launch()).uploads).toMatchObject([{ attempt: { id } }]);
 });

@@ -14,7 +14,7 @@ import type { KeyValueStore } from '../storage/types';
 import { authBackend } from './auth';
 import { caller } from './calls';
 import { documentBackend } from './documents';
-import { persistenceIn } from './persistence';
+import { createAuthPersistence } from './persistence';
 
 export interface FirebaseClients {
   auth: Auth;
@@ -32,7 +32,7 @@ export function openFirebase(
   // Keeping recent results lets a listener resume, and pay only for what changed meanwhile.
   const garbageCollector = memoryLruGarbageCollector({ cacheSizeBytes: 4 * 1024 * 1024 });
   return {
-    auth: initializeAuth(app, { persistence: persistenceIn(vault) }),
+    auth: initializeAuth(app, { persistence: createAuthPersistence(vault) }),
     db: initializeFirestore(app, {
       localCache: memoryLocalCache({ garbageCollector }),
       ignoreUndefinedProperties: true,

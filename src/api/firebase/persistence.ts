@@ -1,5 +1,6 @@
 import { getReactNativePersistence, type Persistence } from 'firebase/auth';
 
+import { failedWith } from '../failure';
 import type { KeyValueStore } from '../storage/types';
 
 // Firebase's React Native build exports this, but its published types leave it out.
@@ -7,5 +8,12 @@ declare module 'firebase/auth' {
   export function getReactNativePersistence(storage: KeyValueStore): Persistence;
 }
 
-export const persistenceIn = (vault: KeyValueStore): Persistence =>
-  getReactNativePersistence(vault);
+export const createAuthPersistence = (vault: KeyValueStore): Persistence =>
+  getReactNativePersistence({
+    ...vault,
+    // Auth probes storage with a write. If `setItem` rejects, it ignores the persisted session.
+    setItem: (key, value) =>
+      vault.setItem(key, value).catch((error: unknown) => {
+        if (!failedWith(error, 'storage-full')) throw error;
+      }),
+  });

@@ -1,3 +1,3 @@
 import { indexedDBLocalPersistence, type Persistence } from 'firebase/auth';
 
-export const persistenceIn = (): Persistence => indexedDBLocalPersistence;
+export const createAuthPersistence = (): Persistence => indexedDBLocalPersistence;

@@ -6,9 +6,12 @@ export interface KeyValueStore {
   getAllKeys(): Promise<readonly string[]>;
 }
 
-/** AES-256-GCM. Sealed bytes are a 12-byte nonce, the ciphertext and a 16-byte tag. */
+export const NONCE_BYTES = 12;
+export const TAG_BYTES = 16;
+
+/** AES-256-GCM. `sealed` is the base64 encoding of the nonce, ciphertext and tag, concatenated. */
 export interface Cipher {
-  seal(plain: Uint8Array<ArrayBuffer>, label: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
+  seal(plain: Uint8Array<ArrayBuffer>, label: Uint8Array<ArrayBuffer>): Promise<string>;
   /** Rejects unless the bytes were sealed with this key and this label. */
-  open(sealed: Uint8Array, label: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
+  open(sealed: string, label: Uint8Array<ArrayBuffer>): Promise<Uint8Array>;
 }

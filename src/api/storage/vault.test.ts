@@ -45,7 +45,7 @@ test('the last write stands even when an earlier one seals more slowly', async (
 
 test("when storage is full everyone's caches give way, and never to another cache", async () => {
   const { phone, vault } = vaultOnPhone();
-  phone.room = 1000;
+  phone.storageCapacity = 1000;
   await vault.setItem('riya/uploads/1', 'x'.repeat(100));
   await vault.setItem('arjun/cache/reads', 'x'.repeat(500));
   await expect(vault.setItem('riya/cache/reads', 'x'.repeat(300))).rejects.toMatchObject({

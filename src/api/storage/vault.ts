@@ -1,5 +1,3 @@
-import { fromByteArray, toByteArray } from 'base64-js';
-
 import { Failure } from '../failure';
 import { CACHE } from './keys';
 import type { Cipher, KeyValueStore } from './types';
@@ -35,7 +33,7 @@ export function createVault(storage: KeyValueStore, cipher: Cipher): KeyValueSto
     if (stored === null) return null;
     try {
       if (!stored.startsWith(ENVELOPE)) throw new Error('Unknown envelope');
-      const sealed = toByteArray(stored.slice(ENVELOPE.length));
+      const sealed = stored.slice(ENVELOPE.length);
       return new TextDecoder().decode(await cipher.open(sealed, encode(key)));
     } catch (cause) {
       throw new Failure('storage-damaged', { cause });
@@ -55,7 +53,7 @@ export function createVault(storage: KeyValueStore, cipher: Cipher): KeyValueSto
 
   async function write(key: string, value: string) {
     const sealed = await cipher.seal(encode(value), encode(key)).catch(storageClosed);
-    await place(key, ENVELOPE + fromByteArray(sealed)).catch((cause: unknown) => {
+    await place(key, ENVELOPE + sealed).catch((cause: unknown) => {
       throw new Failure('storage-full', { cause });
     });
   }

@@ -1,6 +1,7 @@
-import type { Cipher } from './types';
+import { fromByteArray, toByteArray } from 'base64-js';
 
-const NONCE_BYTES = 12;
+import { NONCE_BYTES, type Cipher } from './types';
+
 const name = 'AES-GCM';
 
 export function webCipher(key: CryptoKey): Cipher {
@@ -11,9 +12,10 @@ export function webCipher(key: CryptoKey): Cipher {
       const sealed = new Uint8Array(NONCE_BYTES + body.byteLength);
       sealed.set(iv);
       sealed.set(new Uint8Array(body), NONCE_BYTES);
-      return sealed;
+      return fromByteArray(sealed);
     },
-    async open(sealed, additionalData) {
+    async open(base64, additionalData) {
+      const sealed = toByteArray(base64);
       const iv = sealed.slice(0, NONCE_BYTES);
       const body = sealed.slice(NONCE_BYTES);
       return new Uint8Array(await crypto.subtle.decrypt({ name, iv, additionalData }, key, body));
