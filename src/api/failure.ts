@@ -12,6 +12,7 @@ const messages = {
   'storage-full': 'This device is full. Free some space so that Sumbeam can save your work.',
   'storage-damaged': 'Some of what Sumbeam saved on this device could not be read.',
   'storage-closed': 'Sumbeam cannot open its storage on this device. Nothing has been erased.',
+  'other-tab': 'Sumbeam runs in one tab at a time. For a second person, use a private window.',
   unexpected: 'Something went wrong. Please try again.',
 } as const;
 

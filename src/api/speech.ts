@@ -1,6 +1,6 @@
 import * as Speech from 'expo-speech';
 
-import { withPatience } from './patience';
+import { withTimeout } from './timeout';
 
 /** A browser with no voices never answers, and Android first has to start its engine. */
 const VOICES_WAIT_MS = 4000;
@@ -13,7 +13,7 @@ export interface Voice {
 
 /** The device's English voice, or null if it has none. */
 export async function findVoice(): Promise<Voice | null> {
-  const voices = await withPatience(Speech.getAvailableVoicesAsync(), VOICES_WAIT_MS).catch(
+  const voices = await withTimeout(Speech.getAvailableVoicesAsync(), VOICES_WAIT_MS).catch(
     () => [],
   );
   const english = voices.filter(({ language }) => /^en([-_]|$)/i.test(language));
@@ -33,5 +33,5 @@ export async function findVoice(): Promise<Voice | null> {
         onError: reject,
       }),
     );
-  return { say: (text) => withPatience(say(text)), hush: () => void Speech.stop() };
+  return { say: (text) => withTimeout(say(text)), hush: () => void Speech.stop() };
 }

@@ -1,6 +1,6 @@
 import type { Backend } from '../api/backend';
 import { Failure } from '../api/failure';
-import { withPatience } from '../api/patience';
+import { withTimeout } from '../api/timeout';
 import type { Services } from '../api/services';
 import type { KeyValueStore } from '../api/storage/types';
 
@@ -20,16 +20,22 @@ export function createConnections(services: Services, vault: KeyValueStore) {
     return connection;
   }
 
-  async function end(slot: string) {
-    const backend = await open(slot);
-    await backend.signOut();
+  async function closeConnection(slot: string) {
+    const connection = bySlot.get(slot);
     bySlot.delete(slot);
-    await backend.close();
+    await (await connection)?.close();
+  }
+
+  async function end(slot: string) {
+    await (await open(slot)).signOut();
+    await closeConnection(slot);
   }
 
   return {
     open,
     /** Erases the slot's tokens. Auth may be waiting on a dead connection, so this waits briefly. */
-    end: (slot: string) => withPatience(end(slot), 2000).catch(() => undefined),
+    end: (slot: string) => withTimeout(end(slot), 2000).catch(() => undefined),
+    /** Closes every connection and keeps the stored tokens. */
+    closeAll: () => Promise.allSettled([...bySlot.keys()].map(closeConnection)),
   };
 }

@@ -147,3 +147,29 @@ test('starting afresh after a crash hands in the drill and drops the caches', as
   expect(stateOf(household).uploads).toHaveLength(1);
   expect(stateOf(household).reads.entries).toEqual({});
 });
+
+test('enter is a no-op for a member whose sign-out is in progress', async () => {
+  const { server, phone } = await signedIn();
+  const connect = server.connect;
+  server.connect = () => ({ ...connect(), signOut: () => new Promise(() => undefined) });
+  const household = await phone.launch();
+  household.stepOut();
+  void household.remove('s1', 'signed-out');
+  await pass(500);
+  void household.enter('s1');
+  await pass(5000);
+  expect(household.activeSession()).toBeUndefined();
+  expect(keysOf(phone, 's1')).toEqual([]);
+});
+
+test('switching accounts during a pending password change leaks no listener', async () => {
+  const { household } = await signedIn();
+  const { store } = household.activeSession();
+  void household.whileUnwatched(() => new Promise((resolve) => setTimeout(resolve, 10_000)));
+  household.stepOut();
+  await household.enter('s1');
+  await pass(10_000);
+  household.stepOut();
+  await pass(5000);
+  expect(store.getState().reads.statuses).toEqual({});
+});

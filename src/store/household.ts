@@ -9,6 +9,7 @@ import { createConnections } from './connections';
 import { eraseKeys, unsentKeys } from './erase';
 import { observe } from './observe';
 import { createPersistence, withoutDeepChecks } from './persistence';
+import { assertUploadsPersisted } from './queue';
 import { openSession, type Ending, type Session } from './session';
 import { userReceived } from './slices/account';
 import {
@@ -23,6 +24,7 @@ import {
   type DeviceState,
 } from './slices/device';
 import { finishDrill } from './slices/drill';
+import { signInRecorded } from './slices/reminders';
 import { stopReminders } from './student/reminding';
 
 /** Chores wait this long after the start, until the first screen has been drawn. */
@@ -73,6 +75,7 @@ export async function openHousehold(services: Services) {
 
   function attend(session: Session) {
     const { uid } = session;
+    active?.leave();
     const stops = [
       session.attend((why) => void remove(uid, why)),
       observe(
@@ -92,11 +95,10 @@ export async function openHousehold(services: Services) {
   }
 
   async function enter(uid: string) {
+    await leavings.get(uid);
     const member = memberOf(uid);
     if (!member) return;
-    const session = await sessionOf(uid, member.slot);
-    active?.leave();
-    attend(session);
+    attend(await sessionOf(uid, member.slot));
     store.dispatch(activeChanged(uid));
   }
 
@@ -106,6 +108,7 @@ export async function openHousehold(services: Services) {
       const member = memberOf(uid);
       if (!member) return;
       const session = await sessionOf(uid, member.slot);
+      if (why === 'chosen') session.store.dispatch(assertUploadsPersisted());
       await session.store.dispatch(stopReminders(why === 'chosen'));
       await closeSession(uid);
       // The member goes last, so that a sign-out cut short can be done again.
@@ -146,7 +149,9 @@ export async function openHousehold(services: Services) {
       await closeSession(uid);
       await connections.end(earlier.slot);
     }
-    (await sessionOf(uid, slot)).store.dispatch(userReceived(user));
+    const { dispatch } = (await sessionOf(uid, slot)).store;
+    dispatch(userReceived(user));
+    dispatch(signInRecorded(services.now()));
     await enter(uid);
   }
 
@@ -200,7 +205,7 @@ export async function openHousehold(services: Services) {
       active?.leave();
       await Promise.all([...sessions.keys()].map(closeSession));
       persistor.pause();
-      await persistor.flush();
+      await Promise.all([persistor.flush(), connections.closeAll()]);
     },
   };
 }

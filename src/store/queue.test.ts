@@ -116,6 +116,34 @@ test('an attempt that found no room is stored once there is some', async () => {
   expect(stateOf(await phone.launch()).uploads).toMatchObject([{ attempt: { id } }]);
 });
 
+describe('with an attempt that storage was too full to persist', () => {
+  async function finishDrillWithFullStorage() {
+    const { server, phone, household } = await signedIn();
+    server.become({ online: false });
+    startPractice(household);
+    await pass();
+    const durableEntries = [...phone.disk].filter(([key]) => !key.includes('cache'));
+    phone.storageCapacity = durableEntries.reduce((sum, [, value]) => sum + value.length, 300);
+    const id = finish(household);
+    await pass();
+    return { phone, household, id };
+  }
+
+  test('starting a drill fails and the attempt survives a restart', async () => {
+    const { phone, household, id } = await finishDrillWithFullStorage();
+    expect(() => startPractice(household)).toThrow('This device is full');
+    await pass();
+    expect(stateOf(await phone.launch()).uploads).toMatchObject([{ attempt: { id } }]);
+  });
+
+  test('signing out fails and the attempt survives a restart', async () => {
+    const { phone, household, id } = await finishDrillWithFullStorage();
+    await expect(household.remove('s1', 'chosen')).rejects.toThrow('This device is full');
+    await pass();
+    expect(stateOf(await phone.launch()).uploads).toMatchObject([{ attempt: { id } }]);
+  });
+});
+
 test('one damaged attempt is reported and costs no other', async () => {
   const { server, phone, household } = await signedIn();
   server.become({ online: false });

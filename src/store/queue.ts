@@ -1,4 +1,4 @@
-import { asFailure, failedWith, type Failure } from '../api/failure';
+import { asFailure, failedWith, Failure } from '../api/failure';
 import { storageKeys } from '../api/storage/keys';
 import type { CallRequest } from '../domain/contracts/calls';
 import type { Refusal } from '../domain/contracts/refusals';
@@ -118,6 +118,11 @@ const keepUnstored = (): AppThunk<Promise<void>> => async (dispatch, getState) =
   for (const { unstored, ...upload } of selectWaiting(getState())) {
     if (unstored) await dispatch(keep(upload));
   }
+};
+
+/** Throws `storage-full` if a queued attempt exists only in memory. */
+export const assertUploadsPersisted = (): AppThunk => (_, getState) => {
+  if (selectWaiting(getState()).some(({ unstored }) => unstored)) throw new Failure('storage-full');
 };
 
 /** Sends what is waiting, oldest first. Rejects if any of it still waits. */

@@ -12,13 +12,17 @@ import { retrying } from './retrying';
 import { connectionChanged, readServerClock, selectOffline, userReceived } from './slices/account';
 import { reopenDrill } from './slices/drill';
 import { resultOf } from './slices/reads';
+import { selectWaiting } from './slices/uploads';
 import { createAccountStore, type AccountStore } from './store';
 import { followHomework } from './student/follow';
-import { refreshDownloads } from './student/homework';
+import { fetchProgress, refreshDownloads } from './student/homework';
 import { savePushToken } from './student/reminding';
 import type { Tools } from './tools';
 
 const CLOCK_GOOD_FOR_MS = 10 * MINUTE;
+
+/** A reconnect triggers more calls, which loops if only one of Firestore and Functions is up. */
+const MIN_RECONNECT_INTERVAL_MS = MINUTE;
 
 /** How the server can end a sign-in. */
 export type Ending = 'signed-out' | 'deleted';
@@ -43,6 +47,8 @@ export async function openSession(setting: Setting): Promise<Session> {
   let closed = false;
   let attended = false;
   let clockReadAt = -Infinity;
+  let isProgressStale = false;
+  const lastReconnectAt = { online: -Infinity, offline: -Infinity };
 
   // A reply that arrives after sign-out must not put back what was erased.
   const vault: KeyValueStore = {
@@ -59,14 +65,22 @@ export async function openSession(setting: Setting): Promise<Session> {
       .catch(() => undefined);
   }
 
-  /** A call's fate is the quickest news of the connection, so listeners are told of it. */
+  /** Reconnects the listeners when a call's outcome contradicts their connection state. */
+  function reportConnectivity(connectivity: 'online' | 'offline') {
+    const listenerState = selectOffline(store.getState()) ? 'offline' : 'online';
+    const elapsedMs = services.steadyNow() - lastReconnectAt[connectivity];
+    if (connectivity === listenerState || elapsedMs < MIN_RECONNECT_INTERVAL_MS) return;
+    lastReconnectAt[connectivity] = services.steadyNow();
+    void reconnect();
+  }
+
   const call: Backend['call'] = async (name, request) => {
     try {
       const reply = await (await backend()).call(name, request);
-      if (selectOffline(store.getState())) void reconnect();
+      reportConnectivity('online');
       return reply;
     } catch (error) {
-      if (failedWith(error, 'offline') && !selectOffline(store.getState())) void reconnect();
+      if (failedWith(error, 'offline')) reportConnectivity('offline');
       throw error;
     }
   };
@@ -79,7 +93,12 @@ export async function openSession(setting: Setting): Promise<Session> {
   }
 
   // Apart, so that a slow download never holds up a finished drill.
-  const sending = retrying(() => store.dispatch(sendWaiting()));
+  const sending = retrying(async () => {
+    isProgressStale ||= selectWaiting(store.getState()).length > 0;
+    await store.dispatch(sendWaiting());
+    if (isProgressStale && !attended) await store.dispatch(fetchProgress());
+    isProgressStale = false;
+  });
   const fetching = retrying(async () => {
     await Promise.all([
       checkClock(),

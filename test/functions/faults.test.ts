@@ -39,7 +39,7 @@ function unreliableServer(students, roll, onFault) {
         );
         return signIns.get(slot);
       },
-      get: async ({ path }) => (await db.doc(path).get()).data(),
+      get: async ({ kind, path }) => (kind === 'query' ? [] : (await db.doc(path).get()).data()),
       async call(name, request) {
         const send = (who = signIns.get(slot)) => handle(who, name, request);
         if (!isAlive()) throw new Failure('offline');

@@ -1,4 +1,5 @@
 import {
+  beforeAuthStateChanged,
   createUserWithEmailAndPassword,
   EmailAuthProvider,
   onAuthStateChanged,
@@ -11,11 +12,27 @@ import {
   type Auth,
 } from 'firebase/auth';
 
-import type { AuthBackend } from '../backend';
+import type { AuthBackend, Identity } from '../backend';
 import { failedWith, Failure } from '../failure';
 import { request } from './failures';
 
 export function authBackend(auth: Auth): AuthBackend {
+  // The SDK cannot cancel a timed-out sign-in, whose late response would replace the current user.
+  const abandonedEmails = new Set<string>();
+  beforeAuthStateChanged(auth, (user) => {
+    if (user?.email && abandonedEmails.has(user.email)) {
+      throw new Error(`Sign-in for uid ${user.uid} completed after its request timed out.`);
+    }
+  });
+
+  function requestSignIn(email: string, authenticate: () => Promise<Identity>) {
+    abandonedEmails.delete(email);
+    return request(authenticate).catch((error: unknown) => {
+      abandonedEmails.add(email);
+      throw error;
+    });
+  }
+
   function signedIn() {
     if (!auth.currentUser) throw new Failure('signed-out');
     return auth.currentUser;
@@ -31,13 +48,13 @@ export function authBackend(auth: Auth): AuthBackend {
 
   return {
     signIn: (address, password) =>
-      request(async () => {
+      requestSignIn(address, async () => {
         const { user } = await signInWithEmailAndPassword(auth, address, password);
         return { uid: user.uid, displayName: user.displayName };
       }),
 
     signUp: (address, password, displayName) =>
-      request(async () => {
+      requestSignIn(address, async () => {
         const { user } = await createUserWithEmailAndPassword(auth, address, password);
         await updateProfile(user, { displayName });
         return { uid: user.uid, displayName };

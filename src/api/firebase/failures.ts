@@ -2,7 +2,7 @@ import { FirebaseError } from 'firebase/app';
 
 import { refusalMessages, type RefusalDetails } from '../../domain/contracts/refusals';
 import { asFailure, Failure, type FailureReason } from '../failure';
-import { withPatience } from '../patience';
+import { withTimeout } from '../timeout';
 
 const reasonByCode: Record<string, FailureReason> = {
   // An unknown user is `user-not-found` on the emulator and `invalid-credential` in production.
@@ -49,9 +49,9 @@ export function translate(cause: unknown): Failure {
 }
 
 /** Runs a request to Firebase so that it ends soon, and fails only with a `Failure`. */
-export async function request<T>(send: () => Promise<T>, patienceMs?: number): Promise<T> {
+export async function request<T>(send: () => Promise<T>, timeoutMs?: number): Promise<T> {
   try {
-    return await withPatience(send(), patienceMs);
+    return await withTimeout(send(), timeoutMs);
   } catch (error) {
     throw translate(error);
   }

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { asFailure, Failure } from '../../api/failure';
+import { acquireInstanceLock } from '../../api/instanceLock';
 import type { Services } from '../../api/services';
 import { HouseholdContext } from '../../store/hooks';
 import { openHousehold, type Household } from '../../store/household';
@@ -16,10 +17,22 @@ export function Launch({ services }: { services: Services }) {
     if (!opened) void openHousehold(services).catch(asFailure).then(setOpened);
   }, [opened, services]);
 
+  useEffect(() => {
+    if (!opened || opened instanceof Failure) return;
+    return acquireInstanceLock(() => {
+      setOpened(new Failure('other-tab'));
+      void opened.close();
+    });
+  }, [opened]);
+
   if (!opened) return null;
   if (opened instanceof Failure) {
-    const retry = { label: 'Try again', onPress: () => setOpened(undefined) };
-    return <Halt title="Sumbeam cannot start" message={opened.message} actions={[retry]} />;
+    const [title, label] =
+      opened.reason === 'other-tab'
+        ? ['Open in another tab', 'Use it here']
+        : ['Sumbeam cannot start', 'Try again'];
+    const retry = { label, onPress: () => setOpened(undefined) };
+    return <Halt title={title} message={opened.message} actions={[retry]} />;
   }
   return (
     <HouseholdContext value={opened}>

@@ -35,6 +35,8 @@ export const { userReceived, connectionChanged } = account.actions;
 
 export const selectOffline = (state: RootState) => state.account.offline;
 
+export const selectIsClockSynced = (state: RootState) => state.account.lastServerTime > 0;
+
 export const readServerClock =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { call, services }) => {

@@ -12,7 +12,7 @@ import {
   type Run,
 } from '../../domain/drill/run';
 import type { Task } from '../../domain/model/task';
-import { handIn } from '../queue';
+import { assertUploadsPersisted, handIn } from '../queue';
 import type { AppThunk, RootState } from '../store';
 import { questionsOf } from './downloads';
 import { rerunFinished } from './results';
@@ -85,6 +85,8 @@ export const reopenDrill =
 export const startDrill =
   (setup: DrillSetup): AppThunk =>
   (dispatch, getState, { services }) => {
+    // The persisted run is the only durable copy of an attempt that the queue failed to store.
+    dispatch(assertUploadsPersisted());
     dispatch(finishDrill());
     const { lastServerTime } = getState().account;
     dispatch(runChanged(beginRun(services.newId(), setup, momentOf(services), lastServerTime)));

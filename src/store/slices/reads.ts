@@ -42,20 +42,23 @@ function leaveLive({ entries, statuses }: ReadsState, key: string, at: Millis) {
   if (entry && statuses[key] === 'live') entry.updatedAt = at;
 }
 
+type ResultAction = PayloadAction<{ read: Read<unknown>; data: unknown; at: Millis }>;
+
+function storeResult({ entries }: ReadsState, { payload: { read, data, at } }: ResultAction) {
+  const { key, batchId, store } = read;
+  // Frozen here at the top, so that Immer does not walk a year of roll-ups to do it.
+  entries[key] = { data: Object.freeze(data), updatedAt: at, batchId, store };
+}
+
 /** The server's last answer to each read, by the read's key. */
 export const reads = createSlice({
   name: 'reads',
   initialState,
   reducers: {
-    resultReceived(
-      state,
-      { payload }: PayloadAction<{ read: Read<unknown>; data: unknown; at: Millis }>,
-    ) {
-      const { key, batchId, store } = payload.read;
-      // Frozen here at the top, so that Immer does not walk a year of roll-ups to do it.
-      const data = Object.freeze(payload.data);
-      state.entries[key] = { data, updatedAt: payload.at, batchId, store };
-      state.statuses[key] = 'live';
+    resultFetched: storeResult,
+    resultReceived(state, action: ResultAction) {
+      storeResult(state, action);
+      state.statuses[action.payload.read.key] = 'live';
     },
     statusChanged(
       state,
@@ -80,7 +83,7 @@ export const reads = createSlice({
     }),
 });
 
-export const { resultReceived, statusChanged, readReleased } = reads.actions;
+export const { resultFetched, resultReceived, statusChanged, readReleased } = reads.actions;
 
 export const resultOf = <Result>(entries: Entries, read: Read<Result>) =>
   entries[read.key]?.data as Result | undefined;

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import type { Millis } from '../../domain/model/time';
+
 interface RemindersState {
   /** This device's push token. Null with no gateway, or with permission denied. */
   token: string | null;
@@ -7,14 +9,24 @@ interface RemindersState {
   tokenSaved: boolean;
   /** The reminders handed to the gateway, so that none is handed over twice. */
   scheduled: string[];
+  /** Device time of the sign-in. Reset to null once reminders have first been scheduled. */
+  signedInAt: Millis | null;
 }
 
-const initialState: RemindersState = { token: null, tokenSaved: false, scheduled: [] };
+const initialState: RemindersState = {
+  token: null,
+  tokenSaved: false,
+  scheduled: [],
+  signedInAt: null,
+};
 
 export const reminders = createSlice({
   name: 'reminders',
   initialState,
   reducers: {
+    signInRecorded(state, { payload }: PayloadAction<Millis>) {
+      state.signedInAt = payload;
+    },
     pushRegistered(state, { payload }: PayloadAction<string | null>) {
       state.token = payload;
       state.tokenSaved = false;
@@ -24,8 +36,10 @@ export const reminders = createSlice({
     },
     scheduleChanged(state, { payload }: PayloadAction<string[]>) {
       state.scheduled = payload;
+      state.signedInAt = null;
     },
   },
 });
 
-export const { pushRegistered, pushTokenSaved, scheduleChanged } = reminders.actions;
+export const { signInRecorded, pushRegistered, pushTokenSaved, scheduleChanged } =
+  reminders.actions;

@@ -1,8 +1,11 @@
 import { taskDocuments } from '../../../test/support/app/documents';
 import { finish, pass, signedIn, stateOf } from '../../../test/support/app/home';
+import { PASSWORD } from '../../../test/support/app/memoryServer';
 import { localPush } from '../../../dev/app/localPush';
 import { DAY, HOUR } from '../../domain/calendar';
+import { signIn } from '../entrance';
 import { startTask } from '../slices/drill';
+import { selectHomework } from './homework';
 
 jest.useFakeTimers();
 
@@ -44,6 +47,22 @@ test('signing out clears the token and withdraws the reminders', async () => {
   expect(sent()).toEqual(['new-task']);
 });
 
+test('a second sign-in schedules only the reminders that are still undelivered', async () => {
+  const { household, sent } = await withPush();
+  await household.remove('s1', 'chosen');
+  await pass(HOUR);
+  await signIn(household, 'riya', PASSWORD);
+  await pass(DAY);
+  expect(sent()).toEqual(['new-task', 'due-soon']);
+});
+
+test("sign-out does not clear another device's push token", async () => {
+  const { server, household, token } = await withPush();
+  server.put({ 'users/s1': { ...server.documents['users/s1'], fcmToken: 'tablet' } });
+  await household.remove('s1', 'chosen');
+  expect(token()).toBe('tablet');
+});
+
 test('with permission denied nothing is stored or sent', async () => {
   const { sent, token } = await withPush({ denied: true });
   expect({ sent: sent(), token: token() }).toEqual({ sent: [], token: null });
@@ -64,3 +83,18 @@ test('practice downloads ahead, a test only once it opens, and a closed task is 
   await pass();
   expect(onDevice()).toEqual(['test']);
 });
+
+test.each([60, -60])(
+  'tasks are listed and downloaded with a clock offset of %i days',
+  async (days) => {
+    const { server, phone } = await signedIn('riya', { documents: taskDocuments('a') });
+    phone.kill();
+    server.put(taskDocuments('b', { kind: 'test' }));
+    server.replies.serverTime = () =>
+      new Promise((resolve) => setTimeout(() => resolve({ now: Date.now() }), 500));
+    phone.clockShift = days * DAY;
+    const reopened = await phone.launch();
+    await pass(5000);
+    expect(selectHomework(stateOf(reopened))).toMatchObject([{ ready: true }, { ready: true }]);
+  },
+);

@@ -1,8 +1,10 @@
 import { commonReads } from '../../api/reads/common';
+import { MINUTE } from '../../domain/calendar';
 import { earliestDueShown } from '../../domain/homework/homework';
+import type { Millis } from '../../domain/model/time';
 import type { Listeners } from '../listeners';
 import { observe } from '../observe';
-import { trueNow } from '../slices/account';
+import { selectIsClockSynced, trueNow } from '../slices/account';
 import type { AccountStore } from '../store';
 import type { Tools } from '../tools';
 import { selectHomework, selectHomeworkIsLive, homeworkReadsOf } from './homework';
@@ -21,8 +23,7 @@ export function followHomework(
   let releases: (() => void)[] = [];
   let nextOpening: ReturnType<typeof setTimeout> | undefined;
 
-  function listenTo(batchIds: string[]) {
-    const dueFrom = earliestDueShown(dispatch(trueNow()));
+  function listenTo([dueFrom, ...batchIds]: readonly [Millis, ...string[]]) {
     const earlier = releases;
     releases = [
       ...homeworkReadsOf({ id: uid, batchIds }, dueFrom),
@@ -41,9 +42,23 @@ export function followHomework(
     nextOpening = setTimeout(catchUp, Math.min(LONGEST_WAIT_MS, ...waits.filter((ms) => ms > 0)));
   }
 
+  // Both selectors depend on `clockError`, which changes when `serverTime` responds.
   const stops = [
-    observe(store, ({ account }): string[] => account.user?.batchIds ?? [], listenTo),
-    observe(store, (state) => [selectHomework(state), selectHomeworkIsLive(state)], catchUp),
+    observe(
+      store,
+      ({ account }) => [earliestDueShown(dispatch(trueNow())), ...(account.user?.batchIds ?? [])],
+      listenTo,
+    ),
+    observe(
+      store,
+      (state) => [
+        selectHomework(state),
+        selectHomeworkIsLive(state),
+        selectIsClockSynced(state),
+        Math.trunc(Math.abs(state.account.clockError) / MINUTE),
+      ],
+      catchUp,
+    ),
   ];
   void dispatch(registerForPush()).then(() => dispatch(refreshReminders()));
 

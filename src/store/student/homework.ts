@@ -2,8 +2,10 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { failedWith } from '../../api/failure';
+import { commonReads } from '../../api/reads/common';
 import { homeReads } from '../../api/reads/home';
 import {
+  earliestDueShown,
   isSetFor,
   tasksToDownload,
   type Homework,
@@ -12,9 +14,9 @@ import {
 import type { Millis } from '../../domain/model/time';
 import type { User } from '../../domain/model/user';
 import { markWork } from '../../domain/scoring/marking';
-import { trueNow } from '../slices/account';
+import { trueNow, userReceived } from '../slices/account';
 import { downloadsDropped, questionsOf } from '../slices/downloads';
-import { resultOf } from '../slices/reads';
+import { resultFetched, resultOf } from '../slices/reads';
 import { selectResultsOnDevice } from '../slices/results';
 import type { AppThunk, RootState } from '../store';
 
@@ -101,6 +103,16 @@ export const selectHomeworkReads = createSelector(selectUser, (user) =>
 /** Whether the homework is the server's word as of now, so that what it lacks is really gone. */
 export const selectHomeworkIsLive = (state: RootState) =>
   selectHomeworkReads(state).every(({ key }) => state.reads.statuses[key] === 'live');
+
+/** Refreshes the cached user and task results of an inactive session, which has no listeners. */
+export const fetchProgress =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { uid, get, services }) => {
+    const read = homeReads.ownResults(uid, earliestDueShown(dispatch(trueNow())));
+    const [user, data] = await Promise.all([get(commonReads.user(uid)), get(read)]);
+    if (user) dispatch(userReceived(user));
+    dispatch(resultFetched({ read, data, at: services.now() }));
+  };
 
 /** Fetches the questions that the student may need offline, and drops those no longer needed. */
 export const refreshDownloads = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

@@ -1,15 +1,15 @@
 import { shallowEqual } from 'react-redux';
 
-import { withPatience } from '../../api/patience';
+import { withTimeout } from '../../api/timeout';
 import type { Reminder } from '../../api/push';
 import { remindersFor, type TaskReminder } from '../../domain/homework/reminders';
 import type { User } from '../../domain/model/user';
-import { trueNow } from '../slices/account';
+import { selectIsClockSynced, trueNow } from '../slices/account';
 import { pushRegistered, pushTokenSaved, scheduleChanged } from '../slices/reminders';
 import type { AppThunk } from '../store';
 import { selectHomework, selectHomeworkIsLive } from './homework';
 
-const SIGN_OUT_PATIENCE_MS = 3000;
+const SIGN_OUT_TIMEOUT_MS = 3000;
 
 /** It names the child, since siblings share the device. */
 function worded({ kind, task, at }: TaskReminder, user: User, clockError: number): Reminder {
@@ -50,25 +50,27 @@ export const refreshReminders =
   async (dispatch, getState, { services: { push } }) => {
     const state = getState();
     const { user, clockError } = state.account;
-    const { token, scheduled } = state.reminders;
+    const { token, scheduled, signedInAt } = state.reminders;
     const homework = selectHomework(state);
     if (!push || !token || !user || !homework) return;
 
-    const wanted = remindersFor(homework, dispatch(trueNow())).map((due) =>
+    const expected = remindersFor(homework, dispatch(trueNow())).map((due) =>
       worded(due, user, clockError),
     );
-    const isLive = selectHomeworkIsLive(state);
+    const isLive = selectHomeworkIsLive(state) && selectIsClockSynced(state);
     // Stored lists may be behind or missing. They can show that work is done, and no more.
     const isSettled = (id: string) =>
       isLive || homework.some(({ task }) => id.startsWith(`${user.id}/${task.id}/`));
-    const stale = scheduled.filter((id) => isSettled(id) && !wanted.some((due) => due.id === id));
-    const fresh = isLive ? wanted.filter(({ id }) => !scheduled.includes(id)) : [];
+    const stale = scheduled.filter((id) => isSettled(id) && !expected.some((due) => due.id === id));
+    const fresh = isLive ? expected.filter(({ id }) => !scheduled.includes(id)) : [];
 
     const next = [...scheduled.filter((id) => !stale.includes(id)), ...fresh.map(({ id }) => id)];
-    if (!shallowEqual(next, scheduled)) dispatch(scheduleChanged(next));
+    if (!shallowEqual(next, scheduled) || (isLive && signedInAt)) dispatch(scheduleChanged(next));
+    // Sign-out erases `scheduled`, so a reminder older than `signedInAt` may be a duplicate.
+    const undelivered = fresh.filter(({ at }) => at >= (signedInAt ?? -Infinity));
     return Promise.allSettled([
       ...stale.map(async (id) => push.cancel(id)),
-      ...fresh.map(async (reminder) => push.schedule(reminder)),
+      ...undelivered.map(async (reminder) => push.schedule(reminder)),
     ]);
   };
 
@@ -78,9 +80,10 @@ export const stopReminders =
   (dispatch, getState, { uid, services: { push }, backend }) => {
     const { token, scheduled } = getState().reminders;
     dispatch(pushRegistered(null));
+    const isCurrentToken = (getState().account.user?.fcmToken ?? token) === token;
     const clearToken = async () => (await backend()).savePushToken(uid, null);
     return Promise.allSettled([
       ...scheduled.map(async (id) => push?.cancel(id)),
-      token && stillSignedIn && withPatience(clearToken(), SIGN_OUT_PATIENCE_MS),
+      token && isCurrentToken && stillSignedIn && withTimeout(clearToken(), SIGN_OUT_TIMEOUT_MS),
     ]);
   };
