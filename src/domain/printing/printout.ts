@@ -98,6 +98,9 @@ const commonStyle = css`
     color: var(--soft);
     font-size: 9pt;
   }
+  .masthead p bdi {
+    display: inline-block;
+  }
   .masthead > p {
     flex: none;
     text-align: right;
