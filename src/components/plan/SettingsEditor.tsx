@@ -59,7 +59,7 @@ export function SettingsEditor({
         values={settings.operations}
         onChange={(chosen) => onChange(withOperations(settings, chosen))}
       />
-      <Grid columns={2} gap="md">
+      <Grid minWidth={135} gap="md">
         <Stepper
           label="Digits"
           {...limits.digits}

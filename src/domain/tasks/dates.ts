@@ -12,7 +12,7 @@ export const daysApart: Record<Repeat, number> = { none: 0, daily: 1, weekly: 7 
 const BEDTIME_HOUR = 21;
 const SHORTEST_HOMEWORK = 4 * HOUR;
 
-const thisMinute = (now: Millis) => now - (now % MINUTE);
+export const truncateToMinute = (timestamp: Millis) => timestamp - (timestamp % MINUTE);
 const daysFrom = (from: Millis, to: Millis) => daysBetween(localDay(from), localDay(to));
 
 /** Keeps the time of day through a clock change. */
@@ -29,7 +29,7 @@ function usualDue({ opensAt, repeat }: Pick<TaskDates, 'opensAt' | 'repeat'>): M
 }
 
 export function startingDates(now: Millis): TaskDates {
-  const start = { opensAt: thisMinute(now), repeat: 'none', repeatUntil: null } as const;
+  const start = { opensAt: truncateToMinute(now), repeat: 'none', repeatUntil: null } as const;
   return { ...start, dueAt: usualDue(start) };
 }
 
@@ -72,7 +72,7 @@ export function withFreshDates<Form extends TaskDates>(form: Form, now: Millis):
   const opensAtOnce = repeat === 'none' && dueAt - opensAt >= SHORTEST_HOMEWORK;
   return {
     ...form,
-    opensAt: opensAtOnce ? thisMinute(now) : reopensAt,
+    opensAt: opensAtOnce ? truncateToMinute(now) : reopensAt,
     dueAt: daysLater(dueAt, days),
     repeatUntil: repeatUntil && addDays(repeatUntil, days),
   };

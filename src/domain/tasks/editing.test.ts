@@ -4,6 +4,7 @@ import { papers } from '../questions/papers';
 import { flashGrades, gradePlan } from '../questions/playback';
 import { planProblem } from '../questions/problems';
 import {
+  duplicateForm,
   setsTodaysLesson,
   startingForm,
   withBatches,
@@ -72,6 +73,16 @@ test('a blank title is suggested from the task', () => {
     titleOf({ ...withTodaysLesson(formFor('level3', 'level5'), batches), repeat: 'daily' }),
   ).toBe('Daily abacus practice');
   expect(titleOf({ ...form, title: ' Friday  sums ' })).toBe('Friday sums');
+});
+
+test('duplicateForm keeps a custom title', () => {
+  const form = { ...formFor('level3'), title: 'Friday sums' };
+  expect(duplicateForm(form, 0).title).toBe('Friday sums');
+});
+
+test('duplicateForm clears a generated title', () => {
+  const form = { ...formFor('level3'), title: 'Addition practice' };
+  expect(duplicateForm(form, 0).title).toBe('');
 });
 
 test('a grade’s pass mark goes with the grade, and dictation starts slow enough to say', () => {

@@ -6,8 +6,9 @@ import type { TaskForm } from '../model/task';
 import type { Millis } from '../model/time';
 import { adjusted } from '../questions/formats';
 import { defaultPlan, defaultSettings, withDifficulty } from '../questions/presets';
-import { startingDates } from './dates';
+import { startingDates, withFreshDates } from './dates';
 import { planFor } from './form';
+import { suggestedTitle } from './wording';
 
 type Taught = Syllabus & { id: string };
 
@@ -32,6 +33,12 @@ export function startingForm(
   };
   const batchIds = form.batchIds.filter((id) => active.includes(id));
   return batchIds.length < form.batchIds.length ? withBatches(form, batchIds, batches) : form;
+}
+
+/** Moves the dates forward to `now`, and clears a generated title so that it is generated again. */
+export function duplicateForm(form: TaskForm, now: Millis): TaskForm {
+  const title = form.title === suggestedTitle(form) ? '' : form.title;
+  return withFreshDates({ ...form, title }, now);
 }
 
 /** Keeps a batch's own plan only where it differs from the shared one. */

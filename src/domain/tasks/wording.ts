@@ -67,18 +67,16 @@ export const titleOf = (form: TaskForm) => tidyText(form.title) || suggestedTitl
 export const describeWholePlan = (plan: DrillPlan) =>
   `${describePlan(plan)} · ${plural(questionTotal(plan.sections), 'question')} in ${formatDuration(plan.timeLimitSec)}`;
 
-/** "Level 2, Level 3", "6 batches", or "3 students of Level 2". */
+/** "Level 2, Level 3", "Level 2 and 5 more", or "3 students of Level 2". */
 export function describeAudience(
   { batchIds, studentIds }: Pick<TaskForm, 'batchIds' | 'studentIds'>,
   batches: readonly { id: string; name: string }[],
 ): string {
   if (batchIds.length === 0) return 'No batch yet';
   const names = batches.filter(({ id }) => batchIds.includes(id)).map(({ name }) => name);
-  const where =
-    batchIds.length > 2 || names.length === 0
-      ? plural(batchIds.length, 'batch', 'batches')
-      : names.join(', ');
-  return studentIds ? `${plural(studentIds.length, 'student')} of ${where}` : where;
+  const nameList = names.length > 2 ? `${names[0]} and ${names.length - 1} more` : names.join(', ');
+  const batchLabel = nameList || plural(batchIds.length, 'batch', 'batches');
+  return studentIds ? `${plural(studentIds.length, 'student')} of ${batchLabel}` : batchLabel;
 }
 
 /** What publishing will make, in plain sentences. */

@@ -16,6 +16,7 @@ const PROMPT_UPLOAD = 5 * MINUTE;
 
 interface Props extends Handin {
   batchName: string | undefined;
+  /** Truncated to the minute, so that `memo` skips the re-render of unchanged rows. */
   now: Millis;
   onOpen: (handin: Omit<Handin, 'task'>) => void;
 }

@@ -8,7 +8,7 @@ import { GroupRow, RowGroup } from '../../../components/RowGroup';
 import type { Batch } from '../../../domain/model/batch';
 import type { Task } from '../../../domain/model/task';
 import type { Millis } from '../../../domain/model/time';
-import { withFreshDates } from '../../../domain/tasks/dates';
+import { duplicateForm } from '../../../domain/tasks/editing';
 import { describeAudience, titleOf } from '../../../domain/tasks/wording';
 import type { TeacherRoutes } from '../../navigation/routes';
 import { useAction } from '../../shared/useAction';
@@ -37,7 +37,7 @@ export function TaskMenu({ item, tasks = [], batches, now, onClose }: Props) {
 
   function duplicate() {
     onClose();
-    navigation.navigate('TaskEditor', { start: withFreshDates(item.form, now) });
+    navigation.navigate('TaskEditor', { start: duplicateForm(item.form, now) });
   }
 
   function print({ id }: Task) {

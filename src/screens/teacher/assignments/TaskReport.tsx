@@ -4,9 +4,11 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Choice } from '../../../components/forms/Choice';
 import { FilterPills } from '../../../components/forms/FilterPills';
+import { Grid } from '../../../components/layout/Grid';
 import { ListPage } from '../../../components/layout/ListPage';
 import type { Batch } from '../../../domain/model/batch';
 import type { Series, Task } from '../../../domain/model/task';
+import { truncateToMinute } from '../../../domain/tasks/dates';
 import { notDoneText, type Handin } from '../../../domain/tasks/report';
 import { describeAudience, taskKindNames } from '../../../domain/tasks/wording';
 import type { TeacherProps } from '../../navigation/routes';
@@ -135,7 +137,7 @@ export function TaskReport({ navigation, series, startAt, batches }: Props) {
                 ? shown.find(({ id }) => id === handin.student.batchId)?.name
                 : undefined
             }
-            now={now}
+            now={truncateToMinute(now)}
             onOpen={open}
           />
         )}
@@ -158,17 +160,19 @@ export function TaskReport({ navigation, series, startAt, batches }: Props) {
             onChange={setBatchId}
           />
         )}
-        <Choice label="Show" hideLabel fill options={views} value={view} onChange={setView} />
-        {(view === 'all' || view === 'waiting') &&
-          waiting.some(({ task }) => task.opensAt <= now) && (
-            <Button
-              compact
-              variant="secondary"
-              icon="share-social-outline"
-              label={`Share the not-done list (${waiting.length})`}
-              onPress={() => share(notDoneText(all, shown))}
-            />
-          )}
+        <Grid minWidth={330} gap="md" balanced>
+          <Choice label="Show" hideLabel fill options={views} value={view} onChange={setView} />
+          {(view === 'all' || view === 'waiting') &&
+            waiting.some(({ task }) => task.opensAt <= now) && (
+              <Button
+                compact
+                variant="secondary"
+                icon="share-social-outline"
+                label={`Share the not-done list (${waiting.length})`}
+                onPress={() => share(notDoneText(all, shown))}
+              />
+            )}
+        </Grid>
       </ListPage>
       {menuOpen && (
         <TaskMenu

@@ -8,9 +8,10 @@ import { derived, useLiveEach, type Live } from '../../shared/useLive';
 /** The tasks of a repeat that went to `batches`, and how each of their students stands. */
 export function useHandins(repeat: Live<Task[]>, batches: Batch[]) {
   const batchIds = batches.map(({ id }) => id);
-  const tasks = (repeat.data ?? []).filter((task) =>
-    task.batchIds.some((id) => batchIds.includes(id)),
-  );
+  const tasksInBatchOrder = batchIds
+    .map((batchId) => repeat.data?.find((task) => task.batchIds.includes(batchId)))
+    .filter((task) => task !== undefined);
+  const tasks = [...new Set(tasksInBatchOrder)];
   const rosters = useLiveEach(batchIds.map(batchReads.roster));
   const results = useLiveEach(tasks.map(taskReads.results));
   const handins =

@@ -31,11 +31,8 @@ export function TaskEditor({ navigation, route: { params }, title, batches }: Pr
   const now = useNow();
   const toast = useToast();
   const [id] = useState(() => params?.draftId ?? services.newId());
-  const { form, setForm, problems, changed, redated, fitToKeep, finish } = useTaskForm(
-    params?.start ?? {},
-    batches,
-    now,
-  );
+  const { form, setForm, problems, reteachFormula, changed, redated, fitToKeep, finish } =
+    useTaskForm(params?.start ?? {}, batches, now);
   const { scrollRef, formRef, spots, showFirstProblem } = useProblemFinder();
   const guard = useLeaveGuard(changed);
   const [pressed, setPressed] = useState<'publish' | 'save'>();
@@ -105,11 +102,11 @@ export function TaskEditor({ navigation, route: { params }, title, batches }: Pr
       }
     >
       {redated && <Notice message="Its dates had passed, so they were moved forward." />}
-      {form.reteach && (
+      {reteachFormula && (
         <Notice
           icon="bandage-outline"
-          title={`Reteach ${formulaName(form.reteach)}`}
-          message={`Ready to publish, with sums that need ${formulaRule(form.reteach)}.`}
+          title={`Reteach ${formulaName(reteachFormula)}`}
+          message={`The sums practise ${formulaRule(reteachFormula)}.`}
         />
       )}
       <View ref={formRef} collapsable={false}>

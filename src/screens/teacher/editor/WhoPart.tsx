@@ -18,9 +18,11 @@ const kindHints = {
 export function WhoPart({ form, onChange, problems, batches }: PartProps) {
   const [batchId, another] = form.batchIds;
   const choose = (batchIds: string[]) => onChange(withBatches(form, batchIds, batches));
+  // `form.batchIds` can include a batch archived during editing, which has no checkbox.
+  const selectedBatchIds = form.batchIds.filter((id) => batches.some((batch) => batch.id === id));
   const offersAll = batches.length > 1 && batches.length <= limits.batchesPerTask;
   const all =
-    form.batchIds.length === batches.length
+    selectedBatchIds.length === batches.length
       ? { label: 'Clear all', onPress: () => choose([]) }
       : { label: 'Tick all', onPress: () => choose(batches.map(({ id }) => id)) };
 
@@ -54,7 +56,7 @@ export function WhoPart({ form, onChange, problems, batches }: PartProps) {
               hideLabel
               error={problems.batchIds}
               options={batches.map(({ id, name }) => ({ value: id, label: name }))}
-              values={form.batchIds}
+              values={selectedBatchIds}
               onChange={choose}
             />
             {batchId !== undefined && another === undefined && (

@@ -19,8 +19,11 @@ export function useTaskForm(start: Partial<TaskForm>, batches: Batch[], now: Mil
   const [form, setForm] = useState(opened.form);
   const [tried, setTried] = useState(false);
 
-  const titled = { ...form, title: titleOf(form) };
-  const found = taskFormProblems(titled, now);
+  // `form.reteach` applies only while a section's lesson still has that formula in `focus`.
+  const focusFormulas = form.plan.sections.flatMap(({ lesson }) => lesson?.focus ?? []);
+  const reteachFormula = focusFormulas.find((formula) => formula === form.reteach) ?? null;
+  const normalizedForm = { ...form, title: titleOf(form), reteach: reteachFormula };
+  const found = taskFormProblems(normalizedForm, now);
   // A choice not made yet is no mistake until the teacher tries to publish without it.
   const unchosen = form.batchIds.length === 0;
   const problems: TaskFormProblems = unchosen && !tried ? { ...found, batchIds: undefined } : found;
@@ -29,6 +32,7 @@ export function useTaskForm(start: Partial<TaskForm>, batches: Batch[], now: Mil
     form,
     setForm,
     problems,
+    reteachFormula,
     changed: !equal(form, opened.form),
     /** The dates that it came with had passed. */
     redated: opened.redated,
@@ -37,7 +41,7 @@ export function useTaskForm(start: Partial<TaskForm>, batches: Batch[], now: Mil
     /** The form as it is published, or null if it has a problem. */
     finish(): TaskForm | null {
       setTried(true);
-      return Object.keys(found).length === 0 ? titled : null;
+      return Object.keys(found).length === 0 ? normalizedForm : null;
     },
   };
 }
