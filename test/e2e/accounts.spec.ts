@@ -5,13 +5,25 @@ import { read } from '../../functions/src/core/refs';
 import { classOf, docs, make } from '../functions/support/school';
 import { auth } from '../support/backend';
 import { expect, test } from '../support/browser/fixtures';
-import { airplaneMode, fillIn, openTab, press, pushesTo, restart, shown, signOut, taskCard } from '../support/browser/phone';
+import {
+  airplaneMode,
+  fillIn,
+  openTab,
+  press,
+  pushesTo,
+  restart,
+  shown,
+  signOut,
+  taskCard,
+} from '../support/browser/phone';
 import { signIn } from '../support/browser/signIn';
 import { ports } from '../support/emulators';
 
 const tokenOf = async ({ uid }) => (await read(docs.user(uid))).fcmToken;
 
-test('sign-in and joining give the inline errors, and a sign-in outlasts a restart', async ({ newDevice }) => {
+test('sign-in and joining give the inline errors, and a sign-in outlasts a restart', async ({
+  newDevice,
+}) => {
   const [riya] = (await classOf(['Riya Shah'])).students;
   const page = await newDevice();
   await press(page, 'Join with a batch code');
@@ -43,7 +55,10 @@ test('sign-in and joining give the inline errors, and a sign-in outlasts a resta
   await expect(tabs).toContainText(['Home', 'Practice', 'Leaderboard', 'Profile']);
 });
 
-test('a registration cut short finishes at the next sign-in, and a reset mail can be asked for', async ({ deviceOf, request }) => {
+test('a registration cut short finishes at the next sign-in, and a reset mail can be asked for', async ({
+  deviceOf,
+  request,
+}) => {
   const login = { email: `${randomUUID()}@example.com`, password: 'beads-and-rods' };
   const { uid } = await auth.createUser({ ...login, displayName: 'Meera Nair' });
   const page = await deviceOf(login);
@@ -55,8 +70,12 @@ test('a registration cut short finishes at the next sign-in, and a reset mail ca
   await fillIn(page, { 'E-mail': login.email });
   await press(page, 'Send the link');
   await expect(shown(page, 'on its way')).toBeVisible();
-  const mail = await request.get(`http://${loopback}:${ports.auth}/emulator/v1/projects/${projectId}/oobCodes`);
-  expect((await mail.json()).oobCodes).toContainEqual(expect.objectContaining({ email: login.email, requestType: 'PASSWORD_RESET' }));
+  const mail = await request.get(
+    `http://${loopback}:${ports.auth}/emulator/v1/projects/${projectId}/oobCodes`,
+  );
+  expect((await mail.json()).oobCodes).toContainEqual(
+    expect.objectContaining({ email: login.email, requestType: 'PASSWORD_RESET' }),
+  );
 });
 
 test("a teacher on the children's phone never appears among them", async ({ deviceOf }) => {
@@ -70,7 +89,9 @@ test("a teacher on the children's phone never appears among them", async ({ devi
   await expect(page.getByText(teacher.displayName)).toHaveCount(0);
 });
 
-test('a change of password keeps this device signed in and signs the other out', async ({ deviceOf }) => {
+test('a change of password keeps this device signed in and signs the other out', async ({
+  deviceOf,
+}) => {
   const { teacher, batch, students } = await classOf(['Riya Shah']);
   const [page, other] = [await deviceOf(students[0]), await deviceOf(students[0])];
   await openTab(page, 'Profile');
@@ -90,7 +111,9 @@ test('a change of password keeps this device signed in and signs the other out',
   expect(await tokenOf(students[0])).toBeNull();
 });
 
-test('with push permission denied, reminders show on Home and nothing fails', async ({ newDevice }) => {
+test('with push permission denied, reminders show on Home and nothing fails', async ({
+  newDevice,
+}) => {
   const { teacher, batch, students } = await classOf(['Riya Shah']);
   const page = await newDevice();
   await page.addInitScript(() => (globalThis.localPushLog = { denied: true }));
@@ -101,4 +124,14 @@ test('with push permission denied, reminders show on Home and nothing fails', as
   await expect(taskCard(page, 'Speed sums')).toContainText('Ready offline');
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect([await pushesTo(page), await tokenOf(students[0])]).toEqual([[], null]);
+});
+
+test('a second browser tab suspends the first', async ({ deviceOf }) => {
+  const { students } = await classOf(['Riya Shah']);
+  const firstTab = await deviceOf(students[0]);
+  const secondTab = await firstTab.context().newPage();
+  await secondTab.goto('/');
+
+  await expect(shown(secondTab, 'Riya Shah')).toBeVisible();
+  await expect(shown(firstTab, 'Open in another tab')).toBeVisible();
 });

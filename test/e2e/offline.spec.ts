@@ -5,7 +5,18 @@ import { classOf, docs, make } from '../functions/support/school';
 import { progressOf } from '../functions/support/scores';
 import { answerSums, expectResult, readSum, solve, submitEarly } from '../support/browser/drill';
 import { expect, test } from '../support/browser/fixtures';
-import { airplaneMode, fillIn, openTab, press, restart, shown, signOut, startTest, storageDump, taskCard } from '../support/browser/phone';
+import {
+  airplaneMode,
+  fillIn,
+  openTab,
+  press,
+  restart,
+  shown,
+  signOut,
+  startTest,
+  storageDump,
+  taskCard,
+} from '../support/browser/phone';
 import { signIn } from '../support/browser/signIn';
 
 const TITLE = 'Speed sums';
@@ -32,7 +43,9 @@ async function finishOffline(page) {
   return sums;
 }
 
-test('acceptance 8: a drill finished in airplane mode is synced exactly once', async ({ deviceOf }) => {
+test('acceptance 8: a drill finished in airplane mode is synced exactly once', async ({
+  deviceOf,
+}) => {
   const { page, riya } = await withTask(deviceOf);
   await page.context().setOffline(true);
   await finishOffline(page);
@@ -46,9 +59,15 @@ test('acceptance 8: a drill finished in airplane mode is synced exactly once', a
   expect(await attemptsOf(riya)).toMatchObject([{ correct: 2, points: 12 }]);
 });
 
-test('started with no connection, the app shows what it has and says what it lacks', async ({ deviceOf }) => {
+test('started with no connection, the app shows what it has and says what it lacks', async ({
+  deviceOf,
+}) => {
   const { teacher, batch, page: online } = await withTask(deviceOf);
-  await make.publish(teacher, [batch], { title: 'Friday test', kind: 'test', opensAt: Date.now() + HOUR });
+  await make.publish(teacher, [batch], {
+    title: 'Friday test',
+    kind: 'test',
+    opensAt: Date.now() + HOUR,
+  });
   await expect(shown(online, 'Friday test')).toBeVisible();
   await airplaneMode(online, true);
   await expect(shown(online, /Last updated/)).toBeVisible();
@@ -66,12 +85,15 @@ test('started with no connection, the app shows what it has and says what it lac
   expect(await readSum(page)).toMatch(/\d/);
 });
 
-test('a killed test resumes by the wall clock, and is submitted once when its time is up', async ({ deviceOf }) => {
+test('a killed test resumes by the wall clock, and is submitted once when its time is up', async ({
+  deviceOf,
+}) => {
   const { page: first, riya } = await withTask(deviceOf, { kind: 'test' });
   const { clock } = first.context();
   await startTest(first, TITLE);
   await answerSums(first, 4);
-  const secondsLeft = async (page) => Number((await page.getByRole('timer').innerText()).split(':')[1]);
+  const secondsLeft = async (page) =>
+    Number((await page.getByRole('timer').innerText()).split(':')[1]);
   const startedAt = Date.now() - (60 - (await secondsLeft(first))) * SECOND;
   const moveTo = (second) => clock.setSystemTime(startedAt + second * SECOND);
   await moveTo(20);
@@ -93,12 +115,21 @@ test('a killed test resumes by the wall clock, and is submitted once when its ti
   expect(await attemptsOf(riya)).toMatchObject([{ correct: 4, durationSec: 60 }]);
 });
 
-test("work left unsent at sign-out waits, sealed, and is never a sibling's", async ({ deviceOf }) => {
+test("work left unsent at sign-out waits, sealed, and is never a sibling's", async ({
+  deviceOf,
+}) => {
   const { page, riya, arjun } = await withTask(deviceOf, { plan: planWith({ digits: 6 }) });
   const sums = await finishOffline(page);
   const dump = await storageDump(page);
   expect(dump).toContain('/uploads/');
-  for (const secret of ['Riya Shah', 'Arjun', riya.username, riya.password, TITLE, ...sums.map(solve)]) {
+  for (const secret of [
+    'Riya Shah',
+    'Arjun',
+    riya.username,
+    riya.password,
+    TITLE,
+    ...sums.map(solve),
+  ]) {
     expect(dump).not.toContain(String(secret));
   }
   await signOut(page);
@@ -115,7 +146,9 @@ test("work left unsent at sign-out waits, sealed, and is never a sibling's", asy
   expect(await progressOf(arjun)).toMatchObject({ points: 0, drills: 0 });
 });
 
-test("siblings switch offline behind a picture lock, and one connection sends everyone's work", async ({ deviceOf }) => {
+test("siblings switch offline behind a picture lock, and one connection sends everyone's work", async ({
+  deviceOf,
+}) => {
   const { page: first, riya, arjun } = await withTask(deviceOf);
   const tap = async (page, ...pictures) => {
     for (const picture of pictures) await press(page, picture);
@@ -148,7 +181,9 @@ test("siblings switch offline behind a picture lock, and one connection sends ev
   await expect(taskCard(page, TITLE)).toContainText('2/10');
 });
 
-test('work queued before a removal and a password reset uploads at the next sign-in', async ({ deviceOf }) => {
+test('work queued before a removal and a password reset uploads at the next sign-in', async ({
+  deviceOf,
+}) => {
   const { page, teacher, batch, riya } = await withTask(deviceOf);
   await finishOffline(page);
   const who = { batchId: batch.id, studentId: riya.uid };
@@ -165,7 +200,9 @@ test('work queued before a removal and a password reset uploads at the next sign
   await expect.poll(() => attemptsOf(riya)).toMatchObject([{ correct: 2, late: false }]);
 });
 
-test('an attempt on a task closed meanwhile stays on the device, with the reason', async ({ deviceOf }) => {
+test('an attempt on a task closed meanwhile stays on the device, with the reason', async ({
+  deviceOf,
+}) => {
   const { page, teacher, seriesId, riya } = await withTask(deviceOf);
   await finishOffline(page);
   await make.call(teacher, 'closeTask', { seriesId });
