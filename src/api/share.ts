@@ -2,14 +2,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 /** `offered`: the share sheet opened, and what came of it was the user's choice. */
-export type Handover = 'offered' | 'copied' | 'failed';
+type ShareResult = 'offered' | 'copied' | 'failed';
 
-export async function copyText(text: string): Promise<Handover> {
+export async function copyText(text: string): Promise<ShareResult> {
   return (await setStringAsync(text).catch(() => false)) ? 'copied' : 'failed';
 }
 
 /** Opens the share sheet. Where a browser has none, or refuses, it copies instead. */
-export async function shareText(message: string): Promise<Handover> {
+export async function shareText(message: string): Promise<ShareResult> {
   try {
     await Share.share({ message });
     return 'offered';

@@ -5,7 +5,7 @@ import { Grid } from './layout/Grid';
 import { Text } from './Text';
 import { useTheme } from './theme/ThemeProvider';
 
-export interface Figure {
+interface Figure {
   label: string;
   value: string;
   hue: Hue;

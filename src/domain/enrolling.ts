@@ -58,7 +58,7 @@ export interface ListedName {
   add?: boolean;
 }
 
-export interface ImportPlan<Name> {
+interface ImportPlan<Name> {
   rows: { name: Name; match: RosterRow | undefined; adding: boolean }[];
   newcomers: WantedStudent[];
   /** Children left without a card by an earlier import, whether this list names them or not. */

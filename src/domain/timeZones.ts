@@ -4,7 +4,7 @@ import { alphabetical } from './alphabetical';
 
 // The list comes from a library because Hermes has no `Intl.supportedValuesOf`.
 
-export interface ZoneChoice {
+interface ZoneChoice {
   name: string;
   country: string;
 }

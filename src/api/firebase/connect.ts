@@ -16,7 +16,7 @@ import { caller } from './calls';
 import { documentBackend } from './documents';
 import { createAuthPersistence } from './persistence';
 
-export interface FirebaseClients {
+interface FirebaseClients {
   auth: Auth;
   db: Firestore;
   functions: Functions;

@@ -15,7 +15,7 @@ const gradeOptions = flashGrades.map(({ id, name, digits, rows, seconds }) => ({
 }));
 
 /** Written, flash or dictation, and how fast. */
-export function PresentationEditor({
+function PresentationEditor({
   plan,
   onChange,
   among = ['written', 'flash', 'dictation'],

@@ -4,7 +4,7 @@ import { useColorScheme } from 'react-native';
 import { themes, type Scheme, type Theme } from '../../config/tokens';
 import { useSystemChrome } from './useSystemChrome';
 
-export type ThemeChoice = 'system' | Scheme;
+type ThemeChoice = 'system' | Scheme;
 
 const CurrentTheme = createContext<Theme>(themes.light);
 

@@ -9,7 +9,7 @@ export const kindNames: Record<FormulaKind, string> = {
   combo: 'Combination',
 };
 
-export function kindOf(formula: FormulaId): FormulaKind {
+function getFormulaKind(formula: FormulaId): FormulaKind {
   if (formula.startsWith('small')) return 'small';
   return formula.startsWith('big') ? 'big' : 'combo';
 }
@@ -18,13 +18,13 @@ export function kindOf(formula: FormulaId): FormulaKind {
 export const amountOf = (formula: FormulaId) => Number(formula.slice(-2));
 
 export const formulasOfKind = (kind: FormulaKind) =>
-  formulaIds.filter((formula) => kindOf(formula) === kind);
+  formulaIds.filter((formula) => getFormulaKind(formula) === kind);
 
 /** A formula in three moves: its complement, the five-bead and the next rod. 0 is no move. */
 export function movesOf(formula: FormulaId): { friend: number; five: number; ten: number } {
   const amount = amountOf(formula);
   const sign = Math.sign(amount);
-  switch (kindOf(formula)) {
+  switch (getFormulaKind(formula)) {
     case 'small':
       return { friend: amount - 5 * sign, five: 5 * sign, ten: 0 };
     case 'big':
@@ -50,7 +50,7 @@ export const moveWords = (amount: number) =>
 
 /** "Small friend +4". */
 export const formulaName = (formula: FormulaId) =>
-  `${kindNames[kindOf(formula)]} ${signed(amountOf(formula))}`;
+  `${kindNames[getFormulaKind(formula)]} ${signed(amountOf(formula))}`;
 
 /** "+4 = +5 − 1". */
 export function formulaRule(formula: FormulaId): string {

@@ -26,7 +26,7 @@ export type Supply = 'none' | 'one' | 'several';
 
 type Verdict = 'barred' | 'allowed' | 'focus';
 
-export interface LessonSpace {
+interface LessonSpace {
   /** The focus formulas that are taught and have a sign that the operation uses. */
   focus: FormulaId[];
   /** The signed digits that a row may start with. */

@@ -83,13 +83,13 @@ const rodNames = [
 ];
 
 /** "tens rod". */
-export const rodName = (rod: number) => `${rodNames[rod] ?? 'next'} rod`;
+const getRodName = (rod: number) => `${rodNames[rod] ?? 'next'} rod`;
 
 /** A step as a teacher would say it to a child. */
 export function stepWords({ rod, amount, carried, formula }: Step): string {
   const carry = amount > 0 ? 'Carry 1 to' : 'Borrow 1 from';
   const what = carried
-    ? `${carry} the ${rodName(rod)}.`
-    : `On the ${rodName(rod)}, ${moveWords(amount)}.`;
+    ? `${carry} the ${getRodName(rod)}.`
+    : `On the ${getRodName(rod)}, ${moveWords(amount)}.`;
   return formula ? `${what} ${formulaWords(formula)}` : what;
 }

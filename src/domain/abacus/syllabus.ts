@@ -7,7 +7,7 @@ import { amountOf, formulasOfKind, type FormulaKind } from './formulas';
 /** What a lesson needs to know of a batch. */
 export type Syllabus = Pick<Batch, 'level' | 'taught'>;
 
-export interface Level {
+interface Level {
   name: string;
   /** The formulas that this level brings in, in teaching order. */
   introduces: FormulaId[];

@@ -7,9 +7,9 @@ import { nameProblem, passwordProblem, tidyText } from '../text';
 export const within = ({ min, max }: { min: number; max: number }) => z.int().min(min).max(max);
 
 /** Turns a rule that the forms use into a schema check, so that each rule is written once. */
-export function obeying<T>(problemOf: (value: T) => string | null) {
+function createRefinement<T>(validateValue: (value: T) => string | null) {
   return (value: T, context: z.RefinementCtx) => {
-    const message = problemOf(value);
+    const message = validateValue(value);
     if (message) context.addIssue({ code: 'custom', message });
   };
 }
@@ -19,8 +19,8 @@ export const id = z.string().regex(/^[A-Za-z0-9][\w-]{0,99}$/);
 export const newId = z.string().regex(/^[A-Za-z0-9][A-Za-z0-9-]{0,63}$/);
 export const millis = z.int().min(0).max(Date.UTC(2200, 0));
 export const text = z.string().max(1000).transform(tidyText);
-export const name = text.superRefine(obeying(nameProblem));
-export const password = z.string().superRefine(obeying(passwordProblem));
+export const name = text.superRefine(createRefinement(nameProblem));
+export const password = z.string().superRefine(createRefinement(passwordProblem));
 export const formulas = z.array(z.enum(formulaIds)).max(formulaIds.length);
 
 const msPerNumber = z.number().min(limits.msPerNumber.min).max(limits.msPerNumber.max);

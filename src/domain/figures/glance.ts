@@ -11,7 +11,7 @@ import { completionOf, type Completion } from './completion';
 import { during, weekSoFar } from './range';
 
 /** A batch in one look. Each list starts with the student who stands out most. */
-export interface Glance {
+interface BatchSummary {
   thisWeek: Completion;
   /** Those with a task of this week still to do. */
   notDone: Enrollment[];
@@ -19,7 +19,7 @@ export interface Glance {
   improving: Enrollment[];
 }
 
-export function glanceAt(register: Register): Glance {
+export function glanceAt(register: Register): BatchSummary {
   const { tasks, records, today } = register;
   const weeksTasks = during(tasks, weekSoFar(today));
   const students = everyStudent(register);

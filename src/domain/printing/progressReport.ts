@@ -14,7 +14,7 @@ import { whatToPractise } from './reportContents';
 import { chartStyle, trendChart } from './trendChart';
 
 /** One child's figures. There is no place here for a rank, a class average or another name. */
-export interface ProgressReport {
+interface ProgressReport {
   record: StudentRecord;
   /** It ends today. */
   range: DayRange;

@@ -1,7 +1,7 @@
 import type { DrillPlan, QuestionSettings } from '../model/question';
 import { defaultSettings } from './presets';
 
-export interface Paper {
+interface Paper {
   id: string;
   name: string;
   summary: string;

@@ -9,7 +9,7 @@ export const LEAD_IN_MS = 1500;
 
 const ANSWERING_MS = 10_000;
 
-export interface FlashGrade {
+interface FlashGrade {
   id: string;
   name: string;
   digits: number;
@@ -63,7 +63,7 @@ export function gradeOf({ sections, presentation }: DrillPlan): FlashGrade | nul
 }
 
 /** Times are from the start of the series, so that a late frame never delays the next. */
-export interface FlashTimeline {
+interface FlashTimeline {
   numbers: { value: number; showAt: number; hideAt: number }[];
   durationMs: number;
 }
@@ -82,7 +82,7 @@ export function flashTimeline(operands: readonly number[], msPerNumber: number):
 }
 
 /** One utterance. It starts at `speakAt`, or when the one before has ended if that is later. */
-export interface DictationLine {
+interface DictationLine {
   text: string;
   speakAt: number;
 }

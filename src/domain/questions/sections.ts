@@ -2,7 +2,7 @@ import type { QuestionSettings } from '../model/question';
 import { sumOf } from './numbers';
 
 /** A section's questions are `questions.slice(start, end)`. */
-export interface SectionSpan {
+interface SectionSpan {
   settings: QuestionSettings;
   start: number;
   end: number;

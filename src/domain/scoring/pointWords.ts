@@ -5,7 +5,7 @@ import { markWork } from './marking';
 import { bonusPoints } from './points';
 import { DAYS_FOR_BONUS } from './streak';
 
-export interface ExplainedPoints {
+interface ExplainedPoints {
   reason: PointReason;
   amount: number;
   title: string;

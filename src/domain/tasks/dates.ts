@@ -7,7 +7,7 @@ import type { DayKey, Millis } from '../model/time';
 
 export type TaskDates = Pick<TaskForm, 'opensAt' | 'dueAt' | 'repeat' | 'repeatUntil'>;
 
-export const daysApart: Record<Repeat, number> = { none: 0, daily: 1, weekly: 7 };
+const repeatIntervalDays: Record<Repeat, number> = { none: 0, daily: 1, weekly: 7 };
 
 const BEDTIME_HOUR = 21;
 const SHORTEST_HOMEWORK = 4 * HOUR;
@@ -24,7 +24,7 @@ function daysLater(at: Millis, days: number): Millis {
 /** Bedtime tomorrow, or for a repeat, the last bedtime before the next one opens. */
 function usualDue({ opensAt, repeat }: Pick<TaskDates, 'opensAt' | 'repeat'>): Millis {
   const bedtime = new Date(opensAt).setHours(BEDTIME_HOUR, 0, 0, 0);
-  const due = daysLater(bedtime, repeat === 'none' ? 1 : daysApart[repeat] - 1);
+  const due = daysLater(bedtime, repeat === 'none' ? 1 : repeatIntervalDays[repeat] - 1);
   return due - opensAt < SHORTEST_HOMEWORK ? daysLater(due, 1) : due;
 }
 
@@ -48,14 +48,18 @@ export function withDates<Form extends TaskDates>(form: Form, change: Partial<Ta
 }
 
 export const openingDay = ({ opensAt, repeat }: TaskDates, occurrence: number): DayKey =>
-  addDays(localDay(opensAt), occurrence * daysApart[repeat]);
+  addDays(localDay(opensAt), occurrence * repeatIntervalDays[repeat]);
 
 /** How many tasks each batch will get; null if there is no end. */
 export function taskCount({ opensAt, repeat, repeatUntil }: TaskDates): number | null {
   if (repeat === 'none') return 1;
   if (repeatUntil === null) return null;
   return (
-    1 + Math.max(0, Math.floor(daysBetween(localDay(opensAt), repeatUntil) / daysApart[repeat]))
+    1 +
+    Math.max(
+      0,
+      Math.floor(daysBetween(localDay(opensAt), repeatUntil) / repeatIntervalDays[repeat]),
+    )
   );
 }
 
@@ -63,7 +67,7 @@ export function taskCount({ opensAt, repeat, repeatUntil }: TaskDates): number |
 export function withFreshDates<Form extends TaskDates>(form: Form, now: Millis): Form {
   const { opensAt, dueAt, repeat, repeatUntil } = form;
   if (opensAt >= now) return form;
-  const step = daysApart[repeat] || 1;
+  const step = repeatIntervalDays[repeat] || 1;
   let days = Math.ceil(daysFrom(opensAt, now) / step) * step;
   if (daysLater(dueAt, days) - now < Math.min(HOUR, dueAt - opensAt)) days += step;
 

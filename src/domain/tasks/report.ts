@@ -94,7 +94,7 @@ export function sectionFigures(results: readonly TaskResult[]) {
   };
 }
 
-export interface Miss {
+interface MissedQuestion {
   question: Question;
   names: string[];
 }
@@ -104,8 +104,8 @@ export function mostMissed(
   questions: readonly Question[],
   handins: readonly Handin[],
   most: number,
-): Miss[] {
-  const misses = questions.map((question): Miss => ({ question, names: [] }));
+): MissedQuestion[] {
+  const misses = questions.map((question): MissedQuestion => ({ question, names: [] }));
   for (const { student, result } of handins) {
     for (const index of result?.best.missed ?? []) misses[index]?.names.push(student.displayName);
   }

@@ -14,7 +14,7 @@ interface Entry extends Pick<Read<unknown>, 'batchId' | 'store'> {
   updatedAt: Millis;
 }
 
-export type Entries = Record<string, Entry>;
+type Entries = Record<string, Entry>;
 
 interface ReadsState {
   entries: Entries;

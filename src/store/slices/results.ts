@@ -34,7 +34,7 @@ export const results = createSlice({
 
 export const { rerunFinished } = results.actions;
 
-export type ResultOnDevice =
+type ResultOnDevice =
   Upload | { state: 'confirmed'; attempt: Attempt } | { state: 'rerun'; attempt: FinishedAttempt };
 
 /** Every result that opens with no connection: the queue first, then those confirmed. */

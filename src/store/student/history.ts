@@ -5,7 +5,7 @@ import { markWork } from '../../domain/scoring/marking';
 import { accuracyOf } from '../../domain/scoring/sums';
 import type { Upload } from '../slices/uploads';
 
-export interface PastDrill
+interface PastDrill
   extends
     Score,
     Pick<Attempt, 'id' | 'title' | 'finishedAt' | 'accuracy' | 'durationSec'>,

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
 /** Choices by the words on screen. Whatever is left out keeps the editor's default. */
-export interface PlanChoices {
+interface PlanChoices {
   format?: 'Written' | 'Flash' | 'Dictation' | 'Paper';
   /** Such as "Mental exam, kyu 4". */
   paper?: string;
@@ -15,7 +15,7 @@ export interface PlanChoices {
   timeLimitSec?: number;
 }
 
-export interface TaskChoices extends PlanChoices {
+interface TaskChoices extends PlanChoices {
   title?: string;
   kind?: 'Practice' | 'Test';
   /** A teacher's only batch is ticked already. */
