@@ -9,7 +9,7 @@ import { Choice } from '../forms/Choice';
 import { Stack } from '../layout/Stack';
 import { PaperEditor } from './PaperEditor';
 import type { PlanProps } from './PlanProblemNotice';
-import { SpeedFields } from './PresentationEditor';
+import { SpeedFields } from './SpeedFields';
 import { SettingsEditor } from './SettingsEditor';
 import { TimeLimitField } from './TimeLimitField';
 

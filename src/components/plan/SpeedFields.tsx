@@ -1,38 +1,13 @@
-import type { Presentation } from '../../domain/model/question';
-import { describeDigits, styleNames } from '../../domain/questions/describe';
-import { adjusted, pacesFor, withStyle } from '../../domain/questions/formats';
+import { describeDigits } from '../../domain/questions/describe';
+import { adjusted, pacesFor } from '../../domain/questions/formats';
 import { flashGrades, gradeOf, gradePlan } from '../../domain/questions/playback';
-import { Choice } from '../forms/Choice';
 import { Select } from '../forms/Select';
-import { Stack } from '../layout/Stack';
 import { PlanProblemNotice, type PlanProps } from './PlanProblemNotice';
-
-type Style = Presentation['style'];
 
 const gradeOptions = flashGrades.map(({ id, name, digits, rows, seconds }) => ({
   value: id,
   label: `${name} · ${describeDigits(digits)}, ${rows} in ${seconds} s`,
 }));
-
-/** Written, flash or dictation, and how fast. */
-function PresentationEditor({
-  plan,
-  onChange,
-  among = ['written', 'flash', 'dictation'],
-}: PlanProps & { among?: readonly Style[] }) {
-  return (
-    <Stack gap="lg">
-      <Choice
-        label="Format"
-        fill
-        options={among.map((value) => ({ value, label: styleNames[value] }))}
-        value={plan.presentation.style}
-        onChange={(style) => onChange(withStyle(plan, style))}
-      />
-      <SpeedFields plan={plan} onChange={onChange} />
-    </Stack>
-  );
-}
 
 /** Nothing for a written drill. A flash grade sets the whole plan: sums, speed and time. */
 export function SpeedFields({ plan, onChange }: PlanProps) {
