@@ -35,6 +35,8 @@ interface ButtonProps extends Common {
   grow?: boolean;
   /** A fuller name for screen readers, where several buttons share a label. */
   spokenLabel?: string;
+  /** Caps the label's system font scale, for a button whose width cannot grow. */
+  maxFontSizeMultiplier?: number;
 }
 
 /** What a component needs to draw a button of its own. */
@@ -50,6 +52,7 @@ export function Button({
   compact,
   grow,
   spokenLabel,
+  maxFontSizeMultiplier = 2,
   testID,
 }: ButtonProps) {
   const styles = useStyles();
@@ -69,7 +72,13 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />
       )}
-      <Text variant="strong" tone={tone} align="center" style={compact && styles.compactLabel}>
+      <Text
+        variant="strong"
+        tone={tone}
+        align="center"
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={compact && styles.compactLabel}
+      >
         {label}
       </Text>
     </Touchable>

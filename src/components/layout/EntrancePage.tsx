@@ -12,6 +12,7 @@ import { useLayout } from '../theme/useLayout';
 import { Frame } from './Frame';
 import { scrollManners } from './scrolling';
 import { Stack } from './Stack';
+import { useKeyboardVisible } from './useKeyboardVisible';
 
 interface Props {
   title: string;
@@ -29,9 +30,10 @@ export function EntrancePage({ title, subtitle, onBack, children, below }: Props
   const styles = useStyles();
   const { left, bottom } = useSafeAreaInsets();
   const { isWide, height } = useLayout();
-  // On a short phone a form needs the room more than the mark does.
-  const snug = !isWide && height < 720 && !!onBack;
-  const markSize = snug ? 36 : Math.round(Math.min(132, Math.max(64, height / 9)));
+  const isKeyboardVisible = useKeyboardVisible();
+  // A compact header keeps the fields and the submit button inside a short viewport.
+  const isCompact = !isWide && !!onBack && (height < 720 || isKeyboardVisible);
+  const markSize = isCompact ? 36 : Math.round(Math.min(132, Math.max(64, height / 9)));
   return (
     <Frame>
       <ScrollView
@@ -42,8 +44,8 @@ export function EntrancePage({ title, subtitle, onBack, children, below }: Props
           style={[
             styles.brand,
             isWide ? styles.pane : styles.band,
-            !isWide && { paddingTop: snug ? space.lg : height / 20 },
-            snug && styles.beside,
+            !isWide && { paddingTop: isCompact ? space.lg : height / 20 },
+            isCompact && styles.beside,
           ]}
         >
           <Mark size={markSize} />
@@ -51,7 +53,7 @@ export function EntrancePage({ title, subtitle, onBack, children, below }: Props
             <Text variant="display" tone="onBrand" align="center" maxFontSizeMultiplier={1.2}>
               Sumbeam
             </Text>
-            {!snug && (
+            {!isCompact && (
               <Text variant="label" tone="accent" align="center">
                 Abacus and mental math
               </Text>

@@ -14,7 +14,8 @@ import { useSize } from './useSize';
 import { WrittenQuestion } from './WrittenQuestion';
 
 const CORNER_WIDTH = 84;
-const cornerButton = { variant: 'quiet', compact: true } as const;
+/** `maxFontSizeMultiplier` keeps each button within `CORNER_WIDTH`, clear of the operands. */
+const cornerButton = { variant: 'quiet', compact: true, maxFontSizeMultiplier: 1.2 } as const;
 
 interface Props {
   drill: DrillSetup;

@@ -4,6 +4,9 @@ import { HardwareKeys } from '../drill/keypad/HardwareKeys';
 import type { DrillKey } from '../drill/keypad/keys';
 import type { Playhead } from './usePlayhead';
 
+/** The largest font scale at which the four controls fit one row at a width of 360. */
+const MAX_FONT_SCALE = 1.3;
+
 export function ReplayControls({ playhead }: { playhead: Playhead }) {
   const { made, atEnd, back, next, rowBack, rowOn } = playhead;
 
@@ -22,6 +25,7 @@ export function ReplayControls({ playhead }: { playhead: Playhead }) {
         icon="chevron-back"
         label="Back"
         spokenLabel="Back one step"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         disabled={!made}
         onPress={back}
       />
@@ -30,6 +34,7 @@ export function ReplayControls({ playhead }: { playhead: Playhead }) {
         icon="chevron-forward"
         label="Next"
         spokenLabel="Next step"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         disabled={atEnd}
         onPress={next}
       />
