@@ -42,7 +42,7 @@ export function MasteryGrid({ learners, startAt, onOpen }: Props) {
       {!allFit && (
         <FilterPills
           label="Formulas"
-          options={families.map(({ name }) => ({ value: name, label: name }))}
+          options={families.map(({ name, shortName }) => ({ value: name, label: shortName }))}
           value={chosen}
           onChange={setPicked}
         />
