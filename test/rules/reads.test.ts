@@ -34,6 +34,7 @@ function samples({ teacher, student, batch, tasks, attempt }) {
     'commonReads.attempt': [BOTH, attempt.id],
     'homeReads.tasks': [CLASS, s, b, 0],
     'homeReads.ownResults': [STUDENT, s, 0],
+    'historyReads.ownAttempts': [STUDENT, s, 10],
     'practiceReads.mastery': [STUDENT, s],
     'practiceReads.best': [STUDENT, s, 'any'],
     'batchReads.ofTeacher': [TEACHER, t],
