@@ -81,6 +81,7 @@ test('task tracking: closing a series withdraws its unopened occurrences', async
   await openTab(page, 'Assignments');
   await press(page, 'More for Speed sums');
   await page.getByRole('button', { name: 'Close the whole series' }).click();
+  await expectAccessible(page);
   await press(page, 'Close series');
 
   await expect(taskRow(page, 'Speed sums')).toContainText('Closed');

@@ -8,7 +8,16 @@ interface Props {
   children: ReactNode;
 }
 
+const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | null>(null);
+
 function NativeModal({ label, onClose, children }: Props) {
+  const [isCovered, setIsCovered] = useState(false);
+  const setParentCovered = use(SetParentCoveredContext);
+  useEffect(() => {
+    setParentCovered?.(true);
+    return () => setParentCovered?.(false);
+  }, [setParentCovered]);
+
   return (
     <Modal
       transparent
@@ -16,9 +25,11 @@ function NativeModal({ label, onClose, children }: Props) {
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
+      // A browser, unlike Android, still exposes a modal that a nested modal covers.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={() => onClose()}
     >
-      {children}
+      <SetParentCoveredContext value={setIsCovered}>{children}</SetParentCoveredContext>
     </Modal>
   );
 }
