@@ -1,7 +1,9 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { space } from '../../config/tokens';
-import { Row } from '../layout/Stack';
+import { useWidth } from '../layout/useWidth';
+import { useReducedMotion } from '../theme/useReducedMotion';
 import type { Option, OptionValue } from './option';
 import { Pill } from './Pill';
 
@@ -14,25 +16,46 @@ interface Props<T extends OptionValue> {
 }
 
 export function FilterPills<T extends OptionValue>({ label, options, value, onChange }: Props<T>) {
+  const scrollRef = useRef<ScrollView>(null);
+  const rowRef = useRef<View>(null);
+  const selectedPillRef = useRef<View>(null);
+  const { width: viewportWidth, onLayout } = useWidth();
+  const isMotionReduced = useReducedMotion();
+
+  // Centres the selected pill, which can otherwise be outside the viewport.
+  useEffect(() => {
+    if (!rowRef.current) return;
+    selectedPillRef.current?.measureLayout(rowRef.current, (left, _top, pillWidth) => {
+      const x = Math.max(0, left - (viewportWidth - pillWidth) / 2);
+      scrollRef.current?.scrollTo({ x, animated: !isMotionReduced });
+    });
+  }, [value, viewportWidth, isMotionReduced]);
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onLayout={onLayout}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.strip}
     >
-      <Row role="radiogroup" aria-label={label} style={styles.pills}>
+      <View ref={rowRef} role="radiogroup" aria-label={label} style={styles.pills}>
         {options.map((option) => (
-          <Pill
+          <View
             key={String(option.value)}
-            option={option}
-            role="radio"
-            shape="filter"
-            chosen={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+            ref={option.value === value ? selectedPillRef : undefined}
+          >
+            <Pill
+              option={option}
+              role="radio"
+              shape="filter"
+              chosen={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
-      </Row>
+      </View>
     </ScrollView>
   );
 }
@@ -40,5 +63,5 @@ export function FilterPills<T extends OptionValue>({ label, options, value, onCh
 const styles = StyleSheet.create({
   // The row runs through the gutter, so that a pill cut by the screen's edge shows there are more.
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -space.lg, marginVertical: -space.xs },
-  pills: { paddingHorizontal: space.lg },
+  pills: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.lg },
 });
