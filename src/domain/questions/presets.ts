@@ -1,6 +1,6 @@
 import type { Difficulty, DrillPlan, Operation, QuestionSettings } from '../model/question';
 
-const difficultyPresets: Record<Difficulty, { digits: number; rows: number }> = {
+export const difficultyPresets: Record<Difficulty, { digits: number; rows: number }> = {
   easy: { digits: 1, rows: 3 },
   medium: { digits: 2, rows: 5 },
   hard: { digits: 3, rows: 8 },

@@ -5,6 +5,7 @@ import { flashGrades, gradePlan } from '../questions/playback';
 import { planProblem } from '../questions/problems';
 import {
   duplicateForm,
+  findDifficulty,
   setsTodaysLesson,
   startingForm,
   withBatches,
@@ -93,4 +94,14 @@ test('a grade’s pass mark goes with the grade, and dictation starts slow enoug
   ).not.toHaveProperty('passPercent');
   const spoken = withStyle({ ...changed(graded, { digits: 6 }), timeLimitSec: null }, 'dictation');
   expect(planProblem(spoken)).toBeNull();
+});
+
+test('findDifficulty returns the preset with the same digits and rows', () => {
+  const { plan } = withPreset(formFor('level3'), 'hard');
+  expect(findDifficulty(plan)).toBe('hard');
+});
+
+test('findDifficulty returns undefined once a preset is adjusted', () => {
+  const { plan } = withPreset(formFor('level3'), 'hard');
+  expect(findDifficulty(changed(plan, { rows: 10 }))).toBeUndefined();
 });

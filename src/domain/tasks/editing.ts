@@ -1,11 +1,21 @@
 import equal from 'fast-deep-equal';
 
 import { todaysLesson, type Syllabus } from '../abacus/syllabus';
-import type { Difficulty, DrillPlan, QuestionSettings } from '../model/question';
+import {
+  difficulties,
+  type Difficulty,
+  type DrillPlan,
+  type QuestionSettings,
+} from '../model/question';
 import type { TaskForm } from '../model/task';
 import type { Millis } from '../model/time';
 import { adjusted } from '../questions/formats';
-import { defaultPlan, defaultSettings, withDifficulty } from '../questions/presets';
+import {
+  defaultPlan,
+  defaultSettings,
+  difficultyPresets,
+  withDifficulty,
+} from '../questions/presets';
 import { startingDates, withFreshDates } from './dates';
 import { planFor } from './form';
 import { suggestedTitle } from './wording';
@@ -86,6 +96,12 @@ const withSums = (plan: DrillPlan, sums: QuestionSettings) =>
 export function withPreset(form: TaskForm, difficulty: Difficulty): TaskForm {
   const sums = withDifficulty(firstSection(form.plan), difficulty);
   return withSharedPlan({ ...form, difficulty }, withSums(form.plan, sums));
+}
+
+/** Returns the preset that matches the digits and rows of `plan`, or undefined if none does. */
+export function findDifficulty(plan: DrillPlan): Difficulty | undefined {
+  const { digits, rows } = firstSection(plan);
+  return difficulties.find((difficulty) => equal(difficultyPresets[difficulty], { digits, rows }));
 }
 
 const chosenOf = ({ batchIds }: TaskForm, batches: readonly Taught[]) =>

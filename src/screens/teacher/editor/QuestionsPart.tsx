@@ -4,6 +4,7 @@ import { PlanEditor } from '../../../components/plan/PlanEditor';
 import { SwitchRow } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import {
+  findDifficulty,
   hasOwnPlan,
   setsTodaysLesson,
   withoutLessons,
@@ -55,9 +56,10 @@ export function QuestionsPart({ form, onChange, batches }: PartProps) {
               )}
               <Select
                 label="Difficulty"
+                placeholder="Custom"
                 hint="Sets the digits and rows, which you can adjust."
                 options={difficulties}
-                value={form.difficulty}
+                value={findDifficulty(form.plan)}
                 onChange={(difficulty) => onChange(withPreset(form, difficulty))}
               />
             </>
