@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { batchReads } from '../../../api/reads/batches';
 import { Button } from '../../../components/Button';
-import { MultiChoice } from '../../../components/forms/Choice';
 import { Loadable } from '../../../components/Loadable';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
@@ -10,6 +9,7 @@ import { GroupRow, SwitchRow } from '../../../components/RowGroup';
 import { alphabetical } from '../../../domain/alphabetical';
 import { plural } from '../../../domain/format';
 import { useLive } from '../../shared/useLive';
+import { StudentPicker } from './StudentPicker';
 
 interface Props {
   batchId: string;
@@ -23,12 +23,10 @@ export function StudentsField({ batchId, studentIds, onChange, error }: Props) {
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
   const roster = useLive(open || studentIds ? batchReads.roster(batchId) : null);
-  const options = alphabetical(roster.data ?? [], (row) => row.displayName).map(
-    ({ studentId, displayName }) => ({ value: studentId, label: displayName }),
-  );
-  const names = options
-    .filter(({ value }) => studentIds?.includes(value))
-    .map(({ label }) => label);
+  const students = alphabetical(roster.data ?? [], ({ displayName }) => displayName);
+  const names = students
+    .filter(({ studentId }) => studentIds?.includes(studentId))
+    .map(({ displayName }) => displayName);
 
   return (
     <>
@@ -59,11 +57,10 @@ export function StudentsField({ batchId, studentIds, onChange, error }: Props) {
         />
         <Loadable source={roster} quiet>
           {() =>
-            options.length > 0 && (
-              <MultiChoice
-                label="Or only these"
-                options={options}
-                values={studentIds ?? []}
+            students.length > 0 && (
+              <StudentPicker
+                students={students}
+                selectedIds={studentIds ?? []}
                 onChange={onChange}
               />
             )
