@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { commonReads } from '../../../api/reads/common';
 import { taskReads } from '../../../api/reads/tasks';
-import { Button, type Action } from '../../../components/Button';
+import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { TextField } from '../../../components/forms/TextField';
 import { Columns } from '../../../components/layout/Columns';
@@ -11,6 +11,7 @@ import { Stack } from '../../../components/layout/Stack';
 import { Loadable } from '../../../components/Loadable';
 import { Notice } from '../../../components/Notice';
 import { PlanEditor } from '../../../components/plan/PlanEditor';
+import { SampleQuestions } from '../../../components/plan/SampleQuestions';
 import { GroupRow } from '../../../components/RowGroup';
 import { Section } from '../../../components/Section';
 import { todaysLesson } from '../../../domain/abacus/syllabus';
@@ -30,13 +31,12 @@ import { tidyText, titleProblem } from '../../../domain/text';
 import { freshSeed } from '../../drill/freshSeed';
 import type { TeacherProps, TeacherRoutes } from '../../navigation/routes';
 import { derived, useLive } from '../../shared/useLive';
-import { Preview } from '../editor/Preview';
 import { PrintButtons } from './PrintButtons';
 
-function Pages({ sheet, hint, action }: { sheet: Worksheet; hint: string; action?: Action }) {
+function Pages({ sheet, hint }: { sheet: Worksheet; hint: string }) {
   const set = setNameOf(sheet.questions);
   return (
-    <Section title={sheet.title} hint={hint} action={action}>
+    <Section title={sheet.title} hint={hint}>
       <Card gap="xs">
         <GroupRow
           icon="grid-outline"
@@ -118,12 +118,22 @@ function FromSettings({ batchId, ...start }: NonNullable<TeacherRoutes['Workshee
   );
   const result = (
     <Stack gap="lg">
-      <Preview plan={plan} />
+      <Section
+        title="Preview"
+        hint="Three sums from this sheet."
+        action={{
+          label: 'New sums',
+          icon: 'refresh',
+          disabled: !questions,
+          onPress: () => setSeed(freshSeed()),
+        }}
+      >
+        <SampleQuestions questions={questions ?? []} />
+      </Section>
       {questions && !titleProblem(title) ? (
         <Pages
           sheet={{ title: tidyText(title), batchName: batch?.name, plan, questions }}
           hint="These sums are not kept, so print the key now too."
-          action={{ label: 'New sums', icon: 'refresh', onPress: () => setSeed(freshSeed()) }}
         />
       ) : (
         <Notice message="Fix the settings to print." />
