@@ -31,7 +31,7 @@ export interface Figures extends AttemptFigures {
   completion: Completion;
 }
 
-interface StudentFigures extends Figures {
+export interface StudentFigures extends Figures {
   student: Enrollment;
   missed: CalendarEntry[];
   concerns: Concern[];

@@ -28,3 +28,8 @@ export function describeConcern(concern: Concern): string {
   const shown = formatPercent(Math.min(concern.accuracy, LOW_ACCURACY - 0.01));
   return `${shown} accuracy over the last ${ATTEMPTS_JUDGED} attempts`;
 }
+
+/** A shorter `describeConcern`, which fits on one line of a roster row. */
+export function summarizeConcern(concern: Concern): string {
+  return concern.reason === 'accuracy' ? 'Low accuracy lately' : describeConcern(concern);
+}

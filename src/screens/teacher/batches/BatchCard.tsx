@@ -4,7 +4,7 @@ import { batchReads } from '../../../api/reads/batches';
 import type { ChipProps } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/layout/Stack';
-import { ListCard } from '../../../components/ListCard';
+import { ListCard, type Detail } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
 import { MINUTE } from '../../../domain/calendar';
 import { rateOf } from '../../../domain/figures/completion';
@@ -39,6 +39,11 @@ export function BatchCard({ batch, onPress }: { batch: Batch; onPress: () => voi
   const rate = glance && rateOf(glance.thisWeek);
   const week =
     rate === null ? 'No tasks this week' : `${formatPercent(rate ?? null)} done this week`;
+  const details: Detail[] = [
+    { icon: 'people-outline', text: plural(batch.studentCount, 'student') },
+  ];
+  // An empty batch has a null `rate` even if it has tasks.
+  if (batch.studentCount > 0) details.push({ icon: 'checkmark-done', text: week });
 
   return (
     <ListCard
@@ -47,10 +52,7 @@ export function BatchCard({ batch, onPress }: { batch: Batch; onPress: () => voi
       subtitle={describeLevel(batch.level)}
       hue={levelHues[(batch.level - 1) % levelHues.length]}
       chip={useCodeChip(batch.id)}
-      details={[
-        { icon: 'people-outline', text: plural(batch.studentCount, 'student') },
-        { icon: 'checkmark-done', text: week },
-      ]}
+      details={details}
       progress={rate ?? undefined}
       onPress={onPress}
     >

@@ -8,6 +8,7 @@ import { ListPage } from '../../../components/layout/ListPage';
 import { MINUTE } from '../../../domain/calendar';
 import type { RosterOrder } from '../../../domain/figures/roster';
 import type { Batch } from '../../../domain/model/batch';
+import { truncateToMinute } from '../../../domain/tasks/dates';
 import { BatchBoard } from '../../board/BatchBoard';
 import type { TeacherProps } from '../../navigation/routes';
 import { useNow } from '../../shared/useNow';
@@ -16,6 +17,7 @@ import { ArchivedNotice } from './Archiving';
 import { BatchShortcuts } from './BatchShortcuts';
 import { JoinCodeCard } from './JoinCodeCard';
 import { RosterRow } from './RosterRow';
+import { useKeyboardVisibility } from './useKeyboardVisibility';
 import { useRoster } from './useRoster';
 import { describeLevel } from './wording';
 
@@ -44,14 +46,17 @@ function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) 
   const [view, setView] = useState<'roster' | 'board'>('roster');
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<RosterOrder>('name');
-  const { students, size, standings } = useRoster(batch, search, order);
+  const { students, size, figuresByStudentId } = useRoster(batch, search, order);
   // To the minute, so that typing a search redraws no row.
-  const now = Math.floor(useNow(MINUTE) / MINUTE) * MINUTE;
+  const now = truncateToMinute(useNow(MINUTE));
   const openStudent = useCallback(
     (studentId: string) => navigate('Student', { batchId, studentId }),
     [navigate, batchId],
   );
   const roster = view === 'roster' ? students : undefined;
+  // With the keyboard open, the join code and shortcuts would push search results behind it.
+  const isKeyboardVisible = useKeyboardVisibility();
+  const showsBatchActions = !batch.archived && !isKeyboardVisible;
 
   return (
     <ListPage
@@ -70,14 +75,14 @@ function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) 
           onPress: () => navigate('BatchSettings', { batchId }),
         },
       ]}
-      hero={batch.archived ? undefined : <JoinCodeCard batch={batch} />}
+      hero={showsBatchActions ? <JoinCodeCard batch={batch} /> : undefined}
       source={roster}
       items={roster?.data}
       keyOf={({ studentId }) => studentId}
       renderItem={(student) => (
         <RosterRow
           student={student}
-          standing={standings.get(student.studentId)}
+          figures={figuresByStudentId.get(student.studentId)}
           now={now}
           onOpen={openStudent}
         />
@@ -100,7 +105,8 @@ function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) 
         )
       }
     >
-      {batch.archived ? <ArchivedNotice batchId={batchId} /> : <BatchShortcuts batchId={batchId} />}
+      {batch.archived && <ArchivedNotice batchId={batchId} />}
+      {showsBatchActions && <BatchShortcuts batchId={batchId} />}
       <Choice
         label="Show"
         hideLabel

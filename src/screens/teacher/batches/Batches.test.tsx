@@ -1,6 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { Share } from 'react-native';
+import { DeviceEventEmitter, Share } from 'react-native';
 
 import { renderApp, wait } from '../../../../test/support/app/renderApp';
 import { Failure } from '../../../api/failure';
@@ -58,4 +58,18 @@ test('the code goes to the share sheet, and is copied only if that fails', async
   share.mockRejectedValue(new Error('Nothing to share with'));
   await press('Share code');
   expect(setStringAsync).toHaveBeenCalledWith(message);
+});
+
+test('the join code and shortcuts are hidden while the keyboard is open', async () => {
+  const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 360, width: 360, height: 280 } };
+  await renderApp('meera@example.com', { documents });
+  await press(/K7M2QX/);
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(screen.queryByText('Join code')).toBeNull();
+  expect(screen.queryByText('Add students')).toBeNull();
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
+  expect(screen.getByText('Join code')).toBeOnTheScreen();
+  expect(screen.getByText('Add students')).toBeOnTheScreen();
 });

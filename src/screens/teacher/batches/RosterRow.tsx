@@ -4,30 +4,35 @@ import { Avatar } from '../../../components/Avatar';
 import { Stack } from '../../../components/layout/Stack';
 import { ListCard, type Detail } from '../../../components/ListCard';
 import { Text } from '../../../components/Text';
+import type { StudentFigures } from '../../../domain/figures/analytics';
+import { summarizeConcern } from '../../../domain/figures/attention';
 import { recentAccuracy } from '../../../domain/figures/roster';
 import { formatAgo, formatPercent } from '../../../domain/format';
 import type { Enrollment } from '../../../domain/model/rollup';
 import type { Millis } from '../../../domain/model/time';
 
-const standings = {
-  concern: { icon: 'alert-circle', text: 'Needs attention', tone: 'bad' },
-  gain: { icon: 'trending-up', text: 'Improving', tone: 'good' },
-} as const;
-
-export type Standing = keyof typeof standings;
+/** Returns the first reason that the student needs attention, else "Improving", else undefined. */
+function getStatus({ concerns: [concern], gain }: StudentFigures) {
+  if (concern)
+    return { icon: 'alert-circle', text: summarizeConcern(concern), tone: 'bad' } as const;
+  if (gain) return { icon: 'trending-up', text: 'Improving', tone: 'good' } as const;
+  return undefined;
+}
 
 interface Props {
   student: Enrollment;
-  standing: Standing | undefined;
+  /** Undefined while loading. */
+  figures: StudentFigures | undefined;
   now: Millis;
   onOpen: (studentId: string) => void;
 }
 
-export const RosterRow = memo(function RosterRow({ student, standing, now, onOpen }: Props) {
+export const RosterRow = memo(function RosterRow({ student, figures, now, onOpen }: Props) {
   const { studentId, displayName, username, awaitingCard } = student;
   const { lastActiveAt } = student.activity;
   const seen = lastActiveAt === null ? 'No drills yet' : `Active ${formatAgo(lastActiveAt, now)}`;
-  const details: Detail[] = standing ? [standings[standing]] : [];
+  const status = figures && getStatus(figures);
+  const details: Detail[] = status ? [status] : [];
   if (awaitingCard)
     details.push({ icon: 'card-outline', text: 'No login card yet', tone: 'warning' });
 
@@ -36,7 +41,7 @@ export const RosterRow = memo(function RosterRow({ student, standing, now, onOpe
       testID="roster-row"
       title={displayName}
       subtitle={`${username} · ${seen}`}
-      hue={standing ? standings[standing].tone : 'neutral'}
+      hue={status?.tone ?? 'neutral'}
       details={details.length > 0 ? details : undefined}
       leading={<Avatar name={displayName} />}
       trailing={

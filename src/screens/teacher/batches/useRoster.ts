@@ -7,9 +7,8 @@ import type { Batch } from '../../../domain/model/batch';
 import { matching } from '../../../domain/search';
 import { derived, useLive } from '../../shared/useLive';
 import { useUsualRegister } from '../useRegister';
-import type { Standing } from './RosterRow';
 
-/** The live roster, searched and sorted. It does not wait for the standings, which take more reads. */
+/** The live roster, searched and sorted. It does not wait for the figures, which take more reads. */
 export function useRoster(batch: Batch, search: string, order: RosterOrder) {
   const rows = useLive(batchReads.roster(batch.id));
   const { data: register } = useUsualRegister(batch);
@@ -20,14 +19,10 @@ export function useRoster(batch: Batch, search: string, order: RosterOrder) {
     () => sorted && matching(sorted, typed, (one) => `${one.displayName} ${one.username}`),
     [sorted, typed],
   );
-  const standings = useMemo(() => {
-    const byId = new Map<string, Standing>();
-    for (const { student, concerns, gain } of register ? everyStudent(register) : []) {
-      if (concerns.length > 0) byId.set(student.studentId, 'concern');
-      else if (gain) byId.set(student.studentId, 'gain');
-    }
-    return byId;
+  const figuresByStudentId = useMemo(() => {
+    const allFigures = register ? everyStudent(register) : [];
+    return new Map(allFigures.map((figures) => [figures.student.studentId, figures]));
   }, [register]);
 
-  return { students: derived(found, rows), size: rows.data?.length ?? 0, standings };
+  return { students: derived(found, rows), size: rows.data?.length ?? 0, figuresByStudentId };
 }
