@@ -28,6 +28,8 @@ export function HeroCard({ name, caption, chip, lead, facts, children }: Props) 
   const styles = useStyles();
   const { isTablet } = useLayout();
   const hasSide = !!lead || !!name;
+  const phoneColumnCount = hasSide ? 1 : 2;
+  const tabletColumnCount = facts?.length === 3 ? 3 : 2;
   return (
     <View style={styles.card}>
       {(hasSide || facts) && (
@@ -50,8 +52,11 @@ export function HeroCard({ name, caption, chip, lead, facts, children }: Props) 
           )}
           {hasSide && facts && <View style={styles.hairline} />}
           {facts && (
-            <View style={styles.facts}>
-              <Grid columns={isTablet || !hasSide ? 2 : 1} gap={isTablet ? 'lg' : 'sm'}>
+            <View style={isTablet ? styles.tabletFacts : styles.facts}>
+              <Grid
+                columns={isTablet ? tabletColumnCount : phoneColumnCount}
+                gap={isTablet ? 'lg' : 'sm'}
+              >
                 {facts.map(({ icon, hue, label, value }) => (
                   <Row key={label} accessible>
                     <IconWell icon={icon} hue={hue} size={isTablet ? 44 : 34} />
@@ -85,4 +90,5 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   line: { alignSelf: 'stretch' },
   hairline: { width: 1, alignSelf: 'stretch', backgroundColor: colors.border },
   facts: { flex: 1.15 },
+  tabletFacts: { flex: 2.6 },
 }));

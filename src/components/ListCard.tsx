@@ -41,8 +41,9 @@ interface Props {
   hue?: Hue;
   chip?: ChipProps;
   details?: Detail[];
-  /** From 0 to 1. Give the figure in `details` too. */
+  /** From 0 to 1. Give the figure in `details` or `progressText` too. */
   progress?: number;
+  progressText?: string;
   /** `leading`, `trailing` and `children` are pressed with the card, so they hold no controls. */
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -63,6 +64,7 @@ export function ListCard({
   chip,
   details,
   progress,
+  progressText,
   leading,
   trailing,
   children,
@@ -78,7 +80,7 @@ export function ListCard({
   const body = (
     <>
       {leading}
-      <Stack gap="xs" grow>
+      <Stack gap="xs" grow style={!leading && styles.alignTop}>
         <Row align="flex-start">
           <Text variant="strong" grow>
             {title}
@@ -96,9 +98,16 @@ export function ListCard({
         )}
         {details && <Details details={details} />}
         {progress !== undefined && (
-          <View style={styles.bar}>
-            <ProgressBar value={progress} hue={hue} />
-          </View>
+          <Row style={styles.bar}>
+            <Stack grow>
+              <ProgressBar value={progress} hue={hue} />
+            </Stack>
+            {!!progressText && (
+              <Text variant="small" bold tabular>
+                {progressText}
+              </Text>
+            )}
+          </Row>
         )}
         {children}
       </Stack>
@@ -156,8 +165,10 @@ const useStyles = themedStyles(({ colors, hues }) => ({
     padding: space.md,
     borderRadius: radius.card,
   },
+  // Cards in one grid row stretch to the same height, and their titles must line up.
+  alignTop: { alignSelf: 'flex-start' },
   chip: { maxWidth: '50%' },
-  bar: { marginTop: space.xs },
+  bar: { marginVertical: space.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
   actions: { flexDirection: 'row', alignItems: 'center', paddingRight: space.sm },
   footer: { gap: space.sm, paddingHorizontal: space.md, paddingBottom: space.md },

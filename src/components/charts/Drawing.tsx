@@ -47,7 +47,7 @@ export function Drawing({ kind, points, format, hue, max, width, height, summary
         yTickCount={3}
         formatXLabel={(place) => {
           const { label = '', value = null } = pointAt(place) ?? {};
-          return `${label} ${value === null ? DASH : format(value)}`;
+          return `${label} · ${value === null ? DASH : format(value)}`;
         }}
       />
     );

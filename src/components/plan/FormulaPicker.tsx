@@ -10,7 +10,8 @@ import { defaultTaught } from '../../domain/abacus/syllabus';
 import { limits } from '../../domain/limits';
 import { formulaIds, type FormulaId } from '../../domain/model/question';
 import { Pill } from '../forms/Pill';
-import { Row, Stack } from '../layout/Stack';
+import { Grid } from '../layout/Grid';
+import { Stack } from '../layout/Stack';
 import { Section } from '../Section';
 
 const teachingOrder = defaultTaught(limits.level.max);
@@ -54,7 +55,7 @@ export function FormulaPicker({ values, onChange, among = formulaIds }: Props) {
               {lines
                 .filter(({ length }) => length > 0)
                 .map((line) => (
-                  <Row key={line[0]} wrap>
+                  <Grid key={line[0]} minWidth={66} balanced>
                     {line.map((formula) => (
                       <Pill
                         key={formula}
@@ -69,7 +70,7 @@ export function FormulaPicker({ values, onChange, among = formulaIds }: Props) {
                         onPress={() => toggle([formula])}
                       />
                     ))}
-                  </Row>
+                  </Grid>
                 ))}
             </Section>
           </Stack>

@@ -59,7 +59,7 @@ export function SettingsEditor({
         values={settings.operations}
         onChange={(chosen) => onChange(withOperations(settings, chosen))}
       />
-      <Grid minWidth={135} gap="md">
+      <Grid minWidth={135} gap="md" balanced>
         <Stepper
           label="Digits"
           {...limits.digits}

@@ -21,7 +21,7 @@ export const BatchFigures = memo(function BatchFigures({ register }: { register:
   return (
     <>
       <Headlines figures={registerFigures(register)} />
-      <Grid gap="lg">
+      <Grid minWidth={240} gap="lg" balanced>
         <StudentList
           title="Needs attention"
           icon="alert-circle"

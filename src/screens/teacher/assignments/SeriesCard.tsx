@@ -7,7 +7,7 @@ import type { Series } from '../../../domain/model/task';
 import type { Millis } from '../../../domain/model/time';
 import { seriesStage } from '../../../domain/tasks/series';
 import { repeatNames } from '../../../domain/tasks/wording';
-import { describeTiming, stageChips } from './stages';
+import { describeTiming, getSeriesChip } from './stages';
 import { useCompletion } from './useCompletion';
 import { useCurrentTasks } from './useCurrentTasks';
 
@@ -23,7 +23,7 @@ export function SeriesCard({ series, audience, now, ...card }: Props) {
   const { data: tasks } = useCurrentTasks(series, now);
   const completion = useCompletion(tasks ?? []);
   const stage = tasks && seriesStage(series, tasks, now);
-  const chip = stage && stageChips[stage];
+  const chip = stage && getSeriesChip(stage, repeat);
   const dated = tasks?.[0] ?? (stage === 'scheduled' && series.form);
 
   const details: Detail[] = [audience];
@@ -35,12 +35,6 @@ export function SeriesCard({ series, audience, now, ...card }: Props) {
   }
   if (dated) details.push({ icon: 'calendar-outline', text: describeTiming(dated, now) });
   else if (stage) details.push({ icon: 'arrow-undo-outline', text: 'Withdrawn before it opened' });
-  if (completion)
-    details.push({
-      icon: 'checkmark-done',
-      tone: 'text',
-      text: `${completion.done}/${completion.of} done`,
-    });
 
   return (
     <ListCard
@@ -48,7 +42,8 @@ export function SeriesCard({ series, audience, now, ...card }: Props) {
       hue={chip?.hue ?? 'neutral'}
       chip={chip}
       details={details}
-      progress={completion && (rateOf(completion) ?? undefined)}
+      progress={completion && (rateOf(completion) ?? 0)}
+      progressText={completion && `${completion.done}/${completion.of} done`}
     />
   );
 }

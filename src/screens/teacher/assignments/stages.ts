@@ -1,6 +1,6 @@
 import type { Hue } from '../../../config/tokens';
 import { formatDue, formatWhen } from '../../../domain/format';
-import type { Task } from '../../../domain/model/task';
+import type { Repeat, Task } from '../../../domain/model/task';
 import type { Millis } from '../../../domain/model/time';
 import type { TaskStage } from '../../../domain/tasks/series';
 
@@ -10,6 +10,12 @@ export const stageChips: Record<TaskStage, { label: string; hue: Hue }> = {
   pastDue: { label: 'Past due', hue: 'warning' },
   closed: { label: 'Closed', hue: 'neutral' },
 };
+
+/** A repeating series stays `open` between occurrences, when "Open" would contradict its due date. */
+export function getSeriesChip(stage: TaskStage, repeat: Repeat) {
+  const isRunning = stage === 'open' && repeat !== 'none';
+  return isRunning ? { ...stageChips.open, label: 'Running' } : stageChips[stage];
+}
 
 /** The date that matters next. */
 export const describeTiming = ({ opensAt, dueAt }: Pick<Task, 'opensAt' | 'dueAt'>, now: Millis) =>
