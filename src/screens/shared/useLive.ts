@@ -19,8 +19,14 @@ const worstFirst: ReadStatus[] = ['refused', 'failed', 'offline', 'loading'];
 const worstOf = (statuses: ReadStatus[]) =>
   worstFirst.find((status) => statuses.includes(status)) ?? 'live';
 
-function latestOf(times: (Millis | null | undefined)[]): Millis | null {
-  return Math.max(0, ...times.map((time) => time ?? 0)) || null;
+/** Live data dates from its newest snapshot. Cached data is only as fresh as its oldest source. */
+function combineUpdateTimes(
+  status: ReadStatus,
+  times: (Millis | null | undefined)[],
+): Millis | null {
+  const knownTimes = times.filter((time) => typeof time === 'number');
+  if (knownTimes.length === 0) return null;
+  return status === 'live' ? Math.max(...knownTimes) : Math.min(...knownTimes);
 }
 
 /** How a set of reads stands, without listening to them. */
@@ -29,7 +35,10 @@ export function useReadState(reads: Read<unknown>[]): Omit<Live<unknown>, 'data'
     worstOf(reads.map(({ key }) => state.reads.statuses[key] ?? 'loading')),
   );
   const updatedAt = useAppSelector((state) =>
-    latestOf(reads.map(({ key }) => state.reads.entries[key]?.updatedAt)),
+    combineUpdateTimes(
+      status,
+      reads.map(({ key }) => state.reads.entries[key]?.updatedAt),
+    ),
   );
   return { status, updatedAt, retry: useSession().refresh };
 }
@@ -64,10 +73,14 @@ export function derived<Data>(
   ...others: Live<unknown>[]
 ): Live<Data> {
   const sources = [first, ...others];
+  const status = worstOf(sources.map((source) => source.status));
   return {
     data,
-    status: worstOf(sources.map(({ status }) => status)),
-    updatedAt: latestOf(sources.map(({ updatedAt }) => updatedAt)),
+    status,
+    updatedAt: combineUpdateTimes(
+      status,
+      sources.map(({ updatedAt }) => updatedAt),
+    ),
     retry: first.retry,
   };
 }
