@@ -38,7 +38,13 @@ export function HeroCard({ name, caption, chip, lead, facts, children }: Props) 
             <View style={styles.side}>
               {lead ?? <Avatar name={name ?? ''} size={64} />}
               {!!name && (
-                <Text variant="heading" align="center" style={styles.line}>
+                <Text
+                  variant="heading"
+                  align="center"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={1.4}
+                  style={styles.line}
+                >
                   {name}
                 </Text>
               )}

@@ -147,7 +147,13 @@ function InnerBar(props: BandProps) {
           {title}
         </Text>
         {!!subtitle && (
-          <Text variant="caption" tone="accent" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="accent"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         )}

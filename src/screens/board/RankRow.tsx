@@ -11,6 +11,9 @@ import type { Performer } from '../../components/TopPerformers';
 import { radius, space } from '../../config/tokens';
 import { DASH, formatNumber } from '../../domain/format';
 
+/** Above this font scale, the row pinned in the footer would hide most of the leaderboard. */
+const MAX_FONT_SCALE = 1.4;
+
 export const RankRow = memo(function RankRow(row: Omit<Performer, 'id'>) {
   const { name, rank, points, detail, isYou } = row;
   const styles = useStyles();
@@ -22,18 +25,24 @@ export const RankRow = memo(function RankRow(row: Omit<Performer, 'id'>) {
       <Avatar name={name} size={34} />
       <Stack gap="none" grow>
         <Row>
-          <Text variant="strong" numberOfLines={2}>
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="strong" numberOfLines={2}>
             {name}
           </Text>
           {isYou && <Chip label="You" hue="amber" />}
         </Row>
         {!!detail && (
-          <Text variant="caption" tone="secondary">
+          <Text maxFontSizeMultiplier={MAX_FONT_SCALE} variant="caption" tone="secondary">
             {detail}
           </Text>
         )}
       </Stack>
-      <Text variant="title" tone={isYou ? 'blue' : 'text'} tabular style={styles.points}>
+      <Text
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        variant="title"
+        tone={isYou ? 'blue' : 'text'}
+        tabular
+        style={styles.points}
+      >
         {formatNumber(points)}
       </Text>
     </Row>

@@ -14,6 +14,9 @@ import { HugeText } from './series/SeriesFace';
 import { useCues } from './useCues';
 import { useRun } from './useRun';
 
+/** The card has a fixed height, and clips its text above this font scale. */
+const MAX_FONT_SCALE = 1.4;
+
 function goalOf(drill: DrillSetup): string {
   const { timeLimitSec } = drill.plan;
   const sums = isSprint(drill) ? 'As many as you can' : plural(drill.questions.length, 'sum');
@@ -30,7 +33,7 @@ export function LeadIn({ drill }: { drill: DrillSetup }) {
 
   return (
     <NavyGround style={styles.ground}>
-      <Text variant="title" tone="onBrand" align="center">
+      <Text variant="title" tone="onBrand" align="center" maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {goalOf(drill)}
       </Text>
       <HugeText testID="lead-in" size={104} tone="accent">
@@ -45,7 +48,12 @@ export function LeadIn({ drill }: { drill: DrillSetup }) {
           />
         ))}
       </View>
-      <Text variant="small" tone="onBrandSoft" align="center">
+      <Text
+        variant="small"
+        tone="onBrandSoft"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
         {describePlan(drill.plan)}
       </Text>
     </NavyGround>
