@@ -8,7 +8,8 @@ import { Stack } from '../../components/layout/Stack';
 import { Dialog } from '../../components/overlays/Dialog';
 import { GroupRow, RowGroup } from '../../components/RowGroup';
 import { plural } from '../../domain/format';
-import { useAppSelector, useDevice, useHousehold, useSession } from '../../store/hooks';
+import type { User } from '../../domain/model/user';
+import { useAppSelector, useDevice, useHousehold, useUser } from '../../store/hooks';
 import { themeChosen } from '../../store/slices/device';
 import { selectWaiting } from '../../store/slices/uploads';
 import type { CommonProps } from '../navigation/routes';
@@ -62,13 +63,19 @@ export function AccountSettings({ children }: { children?: ReactNode }) {
   );
 }
 
+function getSignOutMessage(user: User, queuedCount: number): string {
+  const login = user.role === 'student' ? user.username : user.email;
+  const message = `Your data leaves this device and stays in your account. Sign in again as ${login} with your password.`;
+  if (queuedCount === 0) return message;
+  return `${message} ${plural(queuedCount, 'drill')} not sent yet will wait here, safely, until then.`;
+}
+
 function SignOut() {
   const { remove } = useHousehold();
-  const { uid } = useSession();
+  const user = useUser();
   const waiting = useAppSelector((state) => selectWaiting(state).length);
   const [asking, setAsking] = useState(false);
-  const signOut = useAction(() => remove(uid, 'chosen'));
-  const unsent = `${plural(waiting, 'drill')} not sent yet will wait here, safely, until you sign in again.`;
+  const signOut = useAction(() => remove(user.id, 'chosen'));
 
   return (
     <>
@@ -82,7 +89,7 @@ function SignOut() {
         visible={asking}
         icon="log-out-outline"
         title="Sign out?"
-        message={`Your data will be removed from this device.${waiting > 0 ? ` ${unsent}` : ''}`}
+        message={getSignOutMessage(user, waiting)}
         confirmLabel="Sign out"
         busy={signOut.busy}
         error={signOut.failure?.message}

@@ -7,7 +7,7 @@ import { joinBatch } from '../../store/entrance';
 import { useHousehold } from '../../store/hooks';
 import type { EntranceProps } from '../navigation/routes';
 import { useTextForm } from '../shared/useTextForm';
-import { fields } from './fields';
+import { fields, NEW_PASSWORD_HINT } from './fields';
 
 export function JoinScreen({ navigation }: EntranceProps<'Join'>) {
   const household = useHousehold();
@@ -27,6 +27,7 @@ export function JoinScreen({ navigation }: EntranceProps<'Join'>) {
       <TextField
         label="Password"
         placeholder="Make one up"
+        hint={NEW_PASSWORD_HINT}
         {...fields.newPassword}
         {...form.field('password')}
       />

@@ -40,9 +40,9 @@ export function PictureLockScreen({ navigation }: StudentProps<'PictureLock'>) {
         <Text tone="secondary" align="center">
           {differed
             ? 'Those were different. Start again.'
-            : 'They open your account on this device. So does your password.'}
+            : 'Remember the order! They open your account on this device.'}
         </Text>
-        <PicturePad wrong={differed} onPicked={onPicked} />
+        <PicturePad isUnmasked wrong={differed} onPicked={onPicked} />
       </Card>
       {locked && (
         <Button

@@ -27,11 +27,13 @@ const pictures: { name: string; icon: IconName; hue: Hue }[] = [
 interface Props {
   /** Shows crosses until the next tap, for a child who cannot read the message. */
   wrong: boolean;
+  /** Shows the selected pictures instead of masking them with dots. */
+  isUnmasked?: boolean;
   onPicked(names: string[]): void;
 }
 
 /** Nine pictures, of which a child taps three in order. */
-export function PicturePad({ wrong, onPicked }: Props) {
+export function PicturePad({ wrong, isUnmasked, onPicked }: Props) {
   const styles = useStyles();
   const [picked, setPicked] = useState<string[]>([]);
 
@@ -49,12 +51,14 @@ export function PicturePad({ wrong, onPicked }: Props) {
         role="img"
         aria-label={`${picked.length} of ${LOCK_LENGTH} pictures picked`}
       >
-        {Array.from({ length: LOCK_LENGTH }, (_, place) => {
-          if (place < picked.length)
-            return <IconWell key={place} icon="ellipse" hue="blue" size={SLOT} />;
+        {Array.from({ length: LOCK_LENGTH }, (_, index) => {
+          const picture = pictures.find(({ name }) => name === picked[index]);
+          if (picture && isUnmasked)
+            return <IconWell key={index} icon={picture.icon} hue={picture.hue} size={SLOT} />;
+          if (picture) return <IconWell key={index} icon="ellipse" hue="blue" size={SLOT} />;
           if (wrong && picked.length === 0)
-            return <IconWell key={place} icon="close" hue="bad" size={SLOT} />;
-          return <View key={place} style={styles.slot} />;
+            return <IconWell key={index} icon="close" hue="bad" size={SLOT} />;
+          return <View key={index} style={styles.slot} />;
         })}
       </Row>
       <Grid columns={3}>

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from '../../components/Card';
 import { IconWell, type IconName } from '../../components/Icon';
 import { Grid } from '../../components/layout/Grid';
@@ -51,7 +53,7 @@ export function PrivacyScreen({ navigation }: CommonProps<'Privacy'>) {
     <Page title="Privacy" onBack={navigation.goBack}>
       <Grid>
         {topics.map(({ icon, hue, title, text }) => (
-          <Card key={title} gap="sm">
+          <Card key={title} gap="sm" style={styles.card}>
             <Row gap="md">
               <IconWell icon={icon} hue={hue} />
               <Text variant="heading" role="heading" aria-level={2} grow>
@@ -65,3 +67,5 @@ export function PrivacyScreen({ navigation }: CommonProps<'Privacy'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -7,7 +7,7 @@ import { registerTeacher } from '../../store/entrance';
 import { useHousehold } from '../../store/hooks';
 import type { EntranceProps } from '../navigation/routes';
 import { useTextForm } from '../shared/useTextForm';
-import { fields } from './fields';
+import { fields, NEW_PASSWORD_HINT } from './fields';
 
 export function RegisterScreen({ navigation }: EntranceProps<'Register'>) {
   const household = useHousehold();
@@ -24,7 +24,12 @@ export function RegisterScreen({ navigation }: EntranceProps<'Register'>) {
     >
       <TextField label="Your name" {...fields.name} {...form.field('name')} />
       <TextField label="E-mail" {...fields.email} {...form.field('email')} />
-      <TextField label="Password" {...fields.newPassword} {...form.field('password')} />
+      <TextField
+        label="Password"
+        hint={NEW_PASSWORD_HINT}
+        {...fields.newPassword}
+        {...form.field('password')}
+      />
       <Notice kind="error" message={form.error} />
       <Button label="Create account" icon="school-outline" busy={form.busy} onPress={form.submit} />
     </EntrancePage>

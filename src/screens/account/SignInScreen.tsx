@@ -26,7 +26,7 @@ export function SignInScreen({ navigation, route }: EntranceProps<'SignIn'>) {
   return (
     <EntrancePage
       title="Sign in"
-      subtitle="Students use a username, teachers an e-mail."
+      subtitle={'Students use their username.\nTeachers use their e-mail.'}
       onBack={navigation.goBack}
     >
       <Notice kind="info" message={wasEnded ? ENDED : null} />

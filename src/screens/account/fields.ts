@@ -1,3 +1,7 @@
+import { limits } from '../../domain/limits';
+
+export const NEW_PASSWORD_HINT = `${limits.passwordLength.min} characters or more.`;
+
 /** How each kind of account field behaves: its icon, keypad and autofill. */
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 const password = { ...verbatim, icon: 'lock-closed-outline', secret: true } as const;
