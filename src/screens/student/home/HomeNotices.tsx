@@ -9,6 +9,7 @@ import { useAppSelector, useSession } from '../../../store/hooks';
 import { selectRun } from '../../../store/slices/drill';
 import { selectUploads, selectWaiting } from '../../../store/slices/uploads';
 import { useNow } from '../../shared/useNow';
+import { usePendingPoints } from './usePendingPoints';
 
 /** Worked out from the tasks themselves, so it shows with or without permission for push. */
 export function ReminderNotice({ homework }: { homework: Homework[] }) {
@@ -36,7 +37,7 @@ export function usePushToasts() {
   useEffect(
     () =>
       services.push?.onReceive(({ studentId, title }) => {
-        if (studentId === uid && !selectRun(store.getState())) toast(title);
+        if (studentId === uid && !selectRun(store.getState())) toast(title, 'info');
       }),
     [uid, services, store, toast],
   );
@@ -45,8 +46,10 @@ export function usePushToasts() {
 export function UploadsNotice({ onPress }: { onPress(): void }) {
   const waiting = useAppSelector((state) => selectWaiting(state).length);
   const refused = useAppSelector((state) => selectUploads(state).length) - waiting;
+  const pendingPoints = usePendingPoints();
   const parts = [
     waiting && `${plural(waiting, 'drill')} waiting to be sent.`,
+    pendingPoints && `${plural(pendingPoints, 'point')} pending.`,
     refused && `${plural(refused, 'drill')} could not be handed in.`,
   ].filter(Boolean);
   return (

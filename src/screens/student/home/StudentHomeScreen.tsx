@@ -1,16 +1,13 @@
-import { FigureTiles } from '../../../components/FigureTiles';
 import { Page } from '../../../components/layout/Page';
 import { Loadable } from '../../../components/Loadable';
-import { Section } from '../../../components/Section';
-import { recentFigures } from '../../../domain/figures/attempts';
-import { formatPace, formatPercent, plural } from '../../../domain/format';
-import { useHousehold, useStudent } from '../../../store/hooks';
+import { useHousehold } from '../../../store/hooks';
 import type { StudentTabProps } from '../../navigation/routes';
 import { StorageNotice } from '../../shared/StorageNotice';
 import { useAction } from '../../shared/useAction';
 import { useOwnBatches } from '../useOwnBatches';
 import { HomeHero } from './HomeHero';
 import { ReminderNotice, UploadsNotice, usePushToasts } from './HomeNotices';
+import { ProgressSummary } from './ProgressSummary';
 import { TaskGroups } from './TaskGroups';
 import { useHomework } from './useHomework';
 
@@ -34,26 +31,9 @@ export function StudentHomeScreen({ navigation }: StudentTabProps<'Home'>) {
       <StorageNotice />
       <UploadsNotice onPress={() => navigation.navigate('Uploads')} />
       <ReminderNotice homework={homework.data ?? []} />
-      <Loadable source={homework}>{(items) => <TaskGroups homework={items} />}</Loadable>
-      <RecentForm />
+      <Loadable source={homework}>
+        {(items) => <TaskGroups homework={items} summary={<ProgressSummary />} />}
+      </Loadable>
     </Page>
-  );
-}
-
-function RecentForm() {
-  const { attempts, accuracy, msPerQuestion } = recentFigures(useStudent().progress.recent);
-  if (attempts === 0) return null;
-  return (
-    <Section
-      title="How you are doing"
-      hint={`Your last ${attempts > 1 ? plural(attempts, 'drill') : 'drill'}`}
-    >
-      <FigureTiles
-        figures={[
-          { label: 'Accuracy', value: formatPercent(accuracy), hue: 'green' },
-          { label: 'Time per sum', value: formatPace(msPerQuestion), hue: 'blue' },
-        ]}
-      />
-    </Section>
   );
 }

@@ -1,8 +1,17 @@
 import type { ComponentProps } from 'react';
+import { View } from 'react-native';
 
-import { IconWell } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
-import { formatDue, formatDuration, formatWhen } from '../../../domain/format';
+import { themedStyles } from '../../../components/theme/themedStyles';
+import { radius, sizes } from '../../../config/tokens';
+import {
+  formatDue,
+  formatDuration,
+  formatWeekday,
+  formatWhen,
+  localDay,
+} from '../../../domain/format';
 import { stageOf, type Homework } from '../../../domain/homework/homework';
 import { standingReminder } from '../../../domain/homework/reminders';
 import type { Millis } from '../../../domain/model/time';
@@ -24,6 +33,7 @@ interface Props {
 }
 
 export function TaskCard({ item, now, offline, onPress }: Props) {
+  const styles = useStyles();
   const { task, ready, outcome } = item;
   const stage = stageOf(item, now);
   const isTest = task.kind === 'test';
@@ -36,6 +46,10 @@ export function TaskCard({ item, now, offline, onPress }: Props) {
   const card = { title: task.title, subtitle: describePlan(task.plan), details };
 
   if (outcome) {
+    details.push({
+      icon: 'calendar-outline',
+      text: `Set ${formatWeekday(localDay(task.opensAt))}`,
+    });
     if (outcome.waiting)
       details.push({ icon: 'cloud-upload-outline', text: 'Waiting to send', tone: 'warning' });
     const score = `${outcome.correct}/${outcome.total}`;
@@ -67,8 +81,25 @@ export function TaskCard({ item, now, offline, onPress }: Props) {
       {...card}
       hue={stage === 'overdue' ? 'bad' : hue}
       chip={reminder ? reminderChips[reminder] : undefined}
-      trailing={<IconWell icon="play" hue={hue} />}
+      trailing={
+        <View style={styles.startIcon}>
+          <Icon name="play" tone="onBrand" />
+        </View>
+      }
       onPress={onPress}
     />
   );
 }
+
+const useStyles = themedStyles(({ colors }) => ({
+  startIcon: {
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    // Centres the triangle optically.
+    paddingLeft: 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.action,
+  },
+}));

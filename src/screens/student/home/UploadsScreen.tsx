@@ -1,8 +1,11 @@
-import { Button, IconButton } from '../../../components/Button';
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListPage } from '../../../components/layout/ListPage';
 import { ListCard } from '../../../components/ListCard';
 import { Notice } from '../../../components/Notice';
+import { Dialog } from '../../../components/overlays/Dialog';
 import { refusalMessages } from '../../../domain/contracts/refusals';
 import { formatWhen } from '../../../domain/format';
 import { markWork } from '../../../domain/scoring/marking';
@@ -35,7 +38,7 @@ export function UploadsScreen({ navigation }: StudentProps<'Uploads'>) {
       empty={
         <EmptyState
           icon="cloud-done-outline"
-          title="Everything has been sent"
+          title="Nothing left to send"
           action={{ label: 'Back to Home', onPress: navigation.goBack }}
         />
       }
@@ -64,25 +67,48 @@ function UploadCard({ upload, onPress }: { upload: Upload; onPress(): void }) {
   const now = useNow();
   const { id, title, finishedAt } = upload.attempt;
   const { correct, total } = markWork(upload.attempt);
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const discard = useAction(() => dispatch(discardRefused(id)));
   const refusal = upload.state === 'refused' ? refusalMessages[upload.reason] : undefined;
 
   return (
-    <ListCard
-      title={title}
-      subtitle={refusal}
-      hue={refusal ? 'bad' : 'warning'}
-      chip={refusal ? { label: 'Not handed in', hue: 'bad' } : { label: 'Waiting', hue: 'warning' }}
-      details={[
-        { icon: 'checkmark-circle-outline', text: `${correct}/${total}` },
-        { icon: 'time-outline', text: `Finished ${formatWhen(finishedAt, now)}` },
-      ]}
-      actions={
-        refusal && (
-          <IconButton icon="trash-outline" label={`Remove ${title}`} onPress={discard.run} />
-        )
-      }
-      onPress={onPress}
-    />
+    <>
+      <ListCard
+        title={title}
+        subtitle={refusal}
+        hue={refusal ? 'bad' : 'warning'}
+        chip={
+          refusal ? { label: 'Not handed in', hue: 'bad' } : { label: 'Waiting', hue: 'warning' }
+        }
+        details={[
+          { icon: 'checkmark-circle-outline', text: `${correct}/${total}` },
+          { icon: 'time-outline', text: `Finished ${formatWhen(finishedAt, now)}` },
+        ]}
+        footer={
+          refusal && (
+            <Button
+              compact
+              variant="dangerQuiet"
+              icon="trash-outline"
+              label="Remove"
+              spokenLabel={`Remove ${title}`}
+              onPress={() => setIsConfirmingRemoval(true)}
+            />
+          )
+        }
+        onPress={onPress}
+      />
+      <Dialog
+        visible={isConfirmingRemoval}
+        danger
+        title="Remove this result?"
+        message="It is only on this device, so you will not see it again."
+        confirmLabel="Yes, remove"
+        busy={discard.busy}
+        error={discard.failure?.message}
+        onConfirm={discard.run}
+        onCancel={() => setIsConfirmingRemoval(false)}
+      />
+    </>
   );
 }

@@ -3,24 +3,19 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
-import { DayCell, DayCells } from '../../../components/DayCells';
+import { DayCells } from '../../../components/DayCells';
 import { Row } from '../../../components/layout/Stack';
 import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { addDays, monthOf, weekdayOf } from '../../../domain/calendar';
-import { formatMonth, formatWeekday, plural } from '../../../domain/format';
+import { formatMonth, plural } from '../../../domain/format';
 import type { DayKey } from '../../../domain/model/time';
 import { wholeNumbers } from '../../../domain/questions/numbers';
-import { bonusPoints } from '../../../domain/scoring/points';
-import { currentStreak, DAYS_FOR_BONUS } from '../../../domain/scoring/streak';
+import { currentStreak } from '../../../domain/scoring/streak';
+import { describeStreakGoal } from '../../../domain/scoring/streakGoal';
+import { StreakDayCell } from '../StreakDayCell';
 
 const LONGEST_MONTH = 31;
-
-function encouragement(streak: number, doneToday: boolean): string {
-  if (!doneToday) return `Finish a drill today to ${streak > 0 ? 'keep it going' : 'start one'}`;
-  const left = DAYS_FOR_BONUS - (streak % DAYS_FOR_BONUS);
-  return `${plural(left, 'more day')} for ${bonusPoints.streak} bonus points`;
-}
 
 export function StreakCalendar({ activeDays, today }: { activeDays: DayKey[]; today: DayKey }) {
   const [turnedTo, turnTo] = useState<DayKey>();
@@ -34,7 +29,7 @@ export function StreakCalendar({ activeDays, today }: { activeDays: DayKey[]; to
   return (
     <Section
       title="Streak"
-      hint={encouragement(streak, activeDays.includes(today))}
+      hint={describeStreakGoal(activeDays, today)}
       trailing={<Chip label={plural(streak, 'day')} icon="flame" hue="orange" />}
     >
       <Card gap="xs">
@@ -56,18 +51,9 @@ export function StreakCalendar({ activeDays, today }: { activeDays: DayKey[]; to
           />
         </Row>
         <DayCells firstWeekday={weekdayOf(first)}>
-          {days.map((day, offset) => {
-            const active = activeDays.includes(day);
-            return (
-              <DayCell
-                key={day}
-                text={String(offset + 1)}
-                label={`${formatWeekday(day)}${active ? ', practised' : ''}`}
-                current={day === today}
-                {...(active && { hue: 'orange', icon: 'flame' })}
-              />
-            );
-          })}
+          {days.map((day) => (
+            <StreakDayCell key={day} day={day} activeDays={activeDays} today={today} />
+          ))}
         </DayCells>
       </Card>
     </Section>
