@@ -1,4 +1,6 @@
+import { Card } from '../../../components/Card';
 import { Chart } from '../../../components/charts/Chart';
+import { EmptyState } from '../../../components/EmptyState';
 import { Grid } from '../../../components/layout/Grid';
 import { Section } from '../../../components/Section';
 import { registerTrend, type Figures, type Register } from '../../../domain/figures/analytics';
@@ -10,6 +12,21 @@ export function Trends({ register }: { register: Register }) {
   const { step, periods } = registerTrend(register);
   const series = (figure: (period: Figures) => number | null) =>
     periods.map((period) => ({ label: formatDay(period.from), value: figure(period) }));
+
+  if (periods.every(({ attempts, completion }) => attempts === 0 && completion.done === 0)) {
+    return (
+      <Section title="Trends">
+        <Card>
+          <EmptyState
+            compact
+            icon="analytics-outline"
+            title="No drills in these dates"
+            hint="Charts appear once a student hands one in."
+          />
+        </Card>
+      </Section>
+    );
+  }
 
   return (
     <Section title="Trends" hint={`By ${step}`}>

@@ -32,24 +32,16 @@ export function BatchesScreen({ navigation: { navigate } }: TeacherTabProps<'Bat
   const create = { label: 'New batch', icon: 'add', onPress: () => setCreating(true) } as const;
   const open = (batchId: string) => navigate('Batch', { batchId });
 
-  const shortcuts = (
-    <>
-      <Divider />
-      <Shortcuts
-        tiles={[
-          { icon: 'people', hue: 'violet', title: create.label, onPress: create.onPress },
-          { icon: 'create', hue: 'blue', title: 'New task', onPress: () => navigate('TaskEditor') },
-          {
-            icon: 'easel',
-            hue: 'orange',
-            title: 'Classroom',
-            onPress: () => navigate('Classroom'),
-          },
-          { icon: 'print', hue: 'teal', title: 'Worksheet', onPress: () => navigate('Worksheet') },
-        ]}
-      />
-    </>
-  );
+  const createTiles = [
+    { icon: 'people', hue: 'violet', title: create.label, onPress: create.onPress },
+    { icon: 'create', hue: 'blue', title: 'New task', onPress: () => navigate('TaskEditor') },
+  ] as const;
+  const toolTiles = [
+    { icon: 'easel', hue: 'orange', title: 'Classroom', onPress: () => navigate('Classroom') },
+    { icon: 'print', hue: 'teal', title: 'Worksheet', onPress: () => navigate('Worksheet') },
+  ] as const;
+  // With no active batch, the empty state has the "New batch" button and no task can be created.
+  const tiles = active.length > 0 ? [...createTiles, ...toolTiles] : [...toolTiles];
 
   return (
     <>
@@ -69,7 +61,8 @@ export function BatchesScreen({ navigation: { navigate } }: TeacherTabProps<'Bat
               { icon: 'school', hue: 'green', label: 'Students', value: count(students) },
             ]}
           >
-            {active.length > 0 && shortcuts}
+            <Divider />
+            <Shortcuts tiles={tiles} />
           </HeroCard>
         }
         onRefresh={refresh.run}
