@@ -83,6 +83,7 @@ test('offline, each teacher action says so within seconds and changes nothing', 
   await refused('Save', 'Back', 'Discard');
 
   await rosterRow(page, 'Asha').click();
+  await expect(figure(page, 'Mean accuracy')).toContainText('80%');
   await chooseStudentAction(page, 'Rename');
   await fillIn(page, { Name: 'Renamed' });
   await refused('Save', 'Close');

@@ -43,6 +43,14 @@ export function useReadState(reads: Read<unknown>[]): Omit<Live<unknown>, 'data'
   return { status, updatedAt, retry: useSession().refresh };
 }
 
+/** Returns the cached results of `reads` without listening, or undefined if any is missing. */
+export function useCachedResults<Data>(reads: Read<Data>[]): Data[] | undefined {
+  return useAppSelector((state) => {
+    const results = reads.map((read) => resultOf(state.reads.entries, read));
+    return results.every((result) => result !== undefined) ? results : undefined;
+  }, shallowEqual);
+}
+
 /** Listens to reads of one kind while the screen is in view. `data` waits for all of them. */
 export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
   const { hold } = useSession();
@@ -53,10 +61,7 @@ export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
     return () => releases.forEach((release) => release());
   }, [hold, wanted]);
 
-  const data = useAppSelector((state) => {
-    const results = reads.map((read) => resultOf(state.reads.entries, read));
-    return results.every((result) => result !== undefined) ? results : undefined;
-  }, shallowEqual);
+  const data = useCachedResults(reads);
   return { ...useReadState(reads), data };
 }
 

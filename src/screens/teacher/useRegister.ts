@@ -7,8 +7,9 @@ import type { Register } from '../../domain/figures/analytics';
 import { lastChangeBy, recordsOf, tasksIn } from '../../domain/figures/completion';
 import { lastDays, USUAL_DAYS, type DayRange } from '../../domain/figures/range';
 import type { Batch } from '../../domain/model/batch';
-import { derived, useLive, useLiveEach, type Live } from '../shared/useLive';
+import { derived, useCachedResults, useLive, useLiveEach, type Live } from '../shared/useLive';
 import { useNow } from '../shared/useNow';
+import { useEnrollment } from './useEnrollment';
 
 export const useToday = ({ zone }: Batch) => dayOf(useNow(MINUTE), zone);
 
@@ -49,14 +50,16 @@ export function useStudentRegister(
   range: DayRange,
 ): Live<Register> {
   const set = useTasksIn(batch, range);
-  const row = useLive(batchReads.enrollment(batch.id, studentId));
+  const row = useEnrollment(batch.id, studentId);
   const months = useLive(batchReads.studentMonthsFrom(batch.id, studentId, monthOf(range.from)));
-  const register = useMemo(
-    () =>
-      set.data && months.data && row.data !== undefined
-        ? { ...set.data, records: recordsOf(row.data?.active ? [row.data] : [], months.data) }
-        : undefined,
-    [set.data, row.data, months.data],
+  // The whole batch's months include this student's, so they are the fallback until `months` loads.
+  const cachedBatchMonths = useCachedResults(
+    monthsFor(batch.id, range, set.data?.tasks ?? [], useToday(batch)),
   );
+  const register = useMemo(() => {
+    const monthRows = months.data ?? cachedBatchMonths?.flat();
+    if (!set.data || !monthRows || row.data === undefined) return undefined;
+    return { ...set.data, records: recordsOf(row.data?.active ? [row.data] : [], monthRows) };
+  }, [set.data, row.data, months.data, cachedBatchMonths]);
   return derived(register, set, row, months);
 }

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { batchReads } from '../../../api/reads/batches';
 import { Chart } from '../../../components/charts/Chart';
 import { EmptyState } from '../../../components/EmptyState';
 import { HeroCard } from '../../../components/HeroCard';
@@ -13,9 +12,9 @@ import type { Batch } from '../../../domain/model/batch';
 import type { Enrollment } from '../../../domain/model/rollup';
 import { streakLength } from '../../../domain/scoring/streak';
 import type { TeacherProps } from '../../navigation/routes';
-import { useLive } from '../../shared/useLive';
 import { useNow } from '../../shared/useNow';
 import { StudentFormulas } from '../mastery/StudentFormulas';
+import { useEnrollment } from '../useEnrollment';
 import { useToday } from '../useRegister';
 import { WithBatch } from '../WithBatch';
 import { Attempts } from './Attempts';
@@ -24,7 +23,7 @@ import { StudentMenu } from './StudentMenu';
 
 export function StudentScreen({ route: { params }, navigation }: TeacherProps<'Student'>) {
   const { batchId, studentId } = params;
-  const source = useLive(batchReads.enrollment(batchId, studentId));
+  const source = useEnrollment(batchId, studentId);
   const [menuOpen, setMenuOpen] = useState(false);
   const row = shownData(source);
   const student = row?.active ? row : undefined;
