@@ -46,6 +46,13 @@ test.each([
   expectAbacusValue(expectedValue);
 });
 
+test('a step mentions its carry only until the carry is applied', async () => {
+  await renderReplay(FIVE_BEAD_SLIP_ANSWER);
+  expect(screen.getByText(/The 10 comes next/)).toBeOnTheScreen();
+  pressButton('Next step');
+  expect(screen.queryByText(/The 10 comes next/)).toBeNull();
+});
+
 test('"Show me" returns to the step of the slip', async () => {
   await renderReplay(FIVE_BEAD_SLIP_ANSWER);
   pressButton('Next step');

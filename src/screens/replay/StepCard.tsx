@@ -16,10 +16,12 @@ interface Props {
   answer: number;
 }
 
-export function StepCard({ playhead: { step, made, atEnd }, stepCount, answer }: Props) {
+export function StepCard({ playhead, stepCount, answer }: Props) {
+  const { step, made, atEnd, isCarryPending } = playhead;
   const { isTablet } = useLayout();
   const ending = atEnd ? ` That makes ${answer}!` : '';
-  const words = step ? stepWords(step) + ending : INTRODUCTION;
+  const carryHint = isCarryPending ? ' The 10 comes next.' : '';
+  const words = step ? stepWords(step) + carryHint + ending : INTRODUCTION;
   useAnnouncement(words);
   return (
     <Card gap="xs" testID="step">

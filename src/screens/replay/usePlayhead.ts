@@ -32,6 +32,8 @@ export function usePlayhead(steps: readonly Step[], madeAtFirst: number) {
     made,
     /** The step just made. */
     step,
+    /** True when the next step is the carry or borrow of `step`. */
+    isCarryPending: steps[made]?.carried ?? false,
     atEnd,
     playing,
     goTo,
