@@ -2,6 +2,7 @@ import { planWith } from '../../dev/builders';
 import { practiceUpload, taskUpload } from '../../dev/drills';
 import { read, readAll } from '../../functions/src/core/refs';
 import { DAY, HOUR, MINUTE, SECOND } from '../../src/domain/calendar';
+import { decodeMonth } from '../../src/domain/model/monthEncoding';
 import { classOf, docs, make, outcomeOf } from './support/school';
 import { activityOf, drill, paidIn, pointsOn, progressOf } from './support/scores';
 
@@ -45,7 +46,8 @@ describe('marking', () => {
       lastActiveAt: at + HOUR,
       byOperation: { add: { correct: 4, total: 10 } },
     });
-    expect(await readAll(docs.months(batch.id))).toMatchObject([
+    const months = await readAll(docs.months(batch.id));
+    expect(months.map((stored) => ({ ...stored, ...decodeMonth(stored) }))).toMatchObject([
       { month: '2026-03', lines: [{ attemptId: attempt.id, day: '2026-03-30' }] },
       { month: '2026-04', done: { [taskId]: { correct: 4, total: 10, late: false } } },
     ]);

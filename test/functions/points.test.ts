@@ -4,6 +4,7 @@ import { practiceUpload, taskUpload } from '../../dev/drills';
 import { carryBoard, carryBoards } from '../../functions/src/board/carry';
 import { read } from '../../functions/src/core/refs';
 import { DAY, HOUR, MINUTE } from '../../src/domain/calendar';
+import { decodeMonth } from '../../src/domain/model/monthEncoding';
 import { db } from '../support/backend';
 import { classOf, docs, make, outcomeOf } from './support/school';
 import {
@@ -69,7 +70,7 @@ test('a batch joined between two tries sees the first as done, and counts the be
   const { taskId } = await make.publish(teacher, [batch, second], { at: monday });
   await drill.task(riya, taskId, { right: 6, at: monday });
   await make.call(riya, 'joinAnotherBatch', { code: second.code }, { at: monday + HOUR });
-  const { done } = await read(docs.month(second.id, riya.uid, '2026-03'));
+  const { done } = decodeMonth(await read(docs.month(second.id, riya.uid, '2026-03')));
   expect(done).toEqual({ [taskId]: { correct: 6, total: 10, late: false } });
 
   await drill.task(riya, taskId, { right: 9, at: monday + 2 * HOUR });

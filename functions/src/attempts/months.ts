@@ -2,6 +2,7 @@ import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/fir
 
 import { monthOf } from '../../../src/domain/calendar';
 import type { AttemptLine, TaskResult } from '../../../src/domain/model/attempt';
+import { encodeLine, encodeTaskScore } from '../../../src/domain/model/monthEncoding';
 import type { Enrollment } from '../../../src/domain/model/rollup';
 import type { Task } from '../../../src/domain/model/task';
 import type { Context } from '../core/context';
@@ -19,7 +20,7 @@ export function fileLine(
   line: AttemptLine,
 ): void {
   const month = monthOf(line.day);
-  const lines = FieldValue.arrayUnion(line);
+  const lines = FieldValue.arrayUnion(encodeLine(line));
   tx.set(refs(db).month(batchId, studentId, month), { studentId, month, lines }, { merge: true });
 }
 
@@ -31,7 +32,7 @@ export function fileDone(
   { best, late }: TaskResult,
 ): void {
   const month = monthOf(task.dueDay);
-  const done = { [task.id]: { correct: best.correct, total: best.total, late } };
+  const done = { [task.id]: encodeTaskScore({ correct: best.correct, total: best.total, late }) };
   tx.set(refs(db).month(batchId, studentId, month), { studentId, month, done }, { merge: true });
 }
 

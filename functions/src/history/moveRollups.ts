@@ -2,6 +2,7 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { noMastery } from '../../../src/domain/mastery/mastery';
 import type { AttemptLine } from '../../../src/domain/model/attempt';
+import { decodeMonth, encodeLine } from '../../../src/domain/model/monthEncoding';
 import { noActivity, type StudentMonth } from '../../../src/domain/model/rollup';
 import type { Student } from '../../../src/domain/model/user';
 import { markWork } from '../../../src/domain/scoring/marking';
@@ -10,7 +11,7 @@ import { masteryAfter } from '../attempts/mastery';
 import { readTogether } from '../core/readTogether';
 import { readAll, refs } from '../core/refs';
 
-const linesOf = (months: StudentMonth[]) => months.flatMap(({ lines }) => lines ?? []);
+const linesOf = (months: StudentMonth[]) => months.flatMap((month) => decodeMonth(month).lines);
 
 /** A student who was in both batches has some attempts in each, and they count once. */
 function absentFrom(months: StudentMonth[]) {
@@ -20,13 +21,15 @@ function absentFrom(months: StudentMonth[]) {
 
 function mergeMonths(arriving: StudentMonth[], staying: StudentMonth[]): StudentMonth[] {
   const isNew = absentFrom(staying);
-  return arriving.map(({ studentId, month, lines = [], done }) => {
-    const there = staying.find((one) => one.month === month);
+  return arriving.map((source) => {
+    const { studentId, month, done } = source;
+    const target = staying.find((candidate) => candidate.month === month);
+    const newLines = decodeMonth(source).lines.filter(isNew).map(encodeLine);
     return {
       studentId,
       month,
-      lines: [...(there?.lines ?? []), ...lines.filter(isNew)],
-      done: { ...done, ...there?.done },
+      lines: [...(target?.lines ?? []), ...newLines],
+      done: { ...done, ...target?.done },
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { AttemptLine } from '../model/attempt';
+import { decodeMonth } from '../model/monthEncoding';
 import type { StudentMonth } from '../model/rollup';
 import { sumOf } from '../questions/numbers';
 import { accuracyOf } from '../scoring/sums';
@@ -28,7 +29,7 @@ export function varianceOf(values: readonly number[]): number {
 }
 
 export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
-  months.flatMap(({ lines }) => lines ?? []).sort((a, b) => a.finishedAt - b.finishedAt);
+  months.flatMap((month) => decodeMonth(month).lines).sort((a, b) => a.finishedAt - b.finishedAt);
 
 export const linesIn = (lines: readonly AttemptLine[], range: DayRange) => during(lines, range);
 

@@ -1,6 +1,7 @@
 import { dayOf } from '../calendar';
 import type { AttemptLine } from '../model/attempt';
-import type { Enrollment, StudentMonth } from '../model/rollup';
+import { decodeMonth } from '../model/monthEncoding';
+import type { Enrollment, StudentMonth, TaskScore } from '../model/rollup';
 import type { CalendarEntry, CalendarMonth } from '../model/task';
 import type { DayKey, Millis, Zone } from '../model/time';
 import { linesOf } from './attempts';
@@ -13,7 +14,7 @@ export interface StudentRecord {
   student: Enrollment;
   /** Oldest first. */
   lines: AttemptLine[];
-  done: NonNullable<StudentMonth['done']>;
+  done: Record<string, TaskScore>;
 }
 
 /** Counts each student once for each task, however many attempts they made. */
@@ -33,7 +34,7 @@ export function recordsOf(
   for (const month of months) byStudent.get(month.studentId)?.push(month);
   return roster.map((student) => {
     const own = byStudent.get(student.studentId) ?? [];
-    const done = Object.fromEntries(own.flatMap((month) => Object.entries(month.done ?? {})));
+    const done = Object.assign({}, ...own.map((month) => decodeMonth(month).done));
     return { student, lines: linesOf(own), done };
   });
 }

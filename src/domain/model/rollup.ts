@@ -49,14 +49,19 @@ export interface Enrollment {
   activity: Activity;
 }
 
-/** `batches/{b}/months/{uid}_{month}`. Each part is absent until it has something in it. */
+/** A student's best score on one task. */
+export interface TaskScore extends Score {
+  late: boolean;
+}
+
+/** `batches/{b}/months/{uid}_{month}`. Read `lines` and `done` with `decodeMonth`. */
 export interface StudentMonth {
   studentId: string;
   month: MonthKey;
   /** Attempts finished in this month, in no set order. */
-  lines?: AttemptLine[];
+  lines?: string[];
   /** Best scores on the tasks that fall due in this month, whenever they were done, by task id. */
-  done?: Record<string, Score & { late: boolean }>;
+  done?: Record<string, string>;
 }
 
 /** `users/{uid}/mastery/current` from all work; `batches/{b}/mastery/{uid}` from what a batch sees. */

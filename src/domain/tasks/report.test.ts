@@ -1,3 +1,4 @@
+import { encodeTaskScore } from '../model/monthEncoding';
 import {
   handinsOf,
   inReportOrder,
@@ -79,7 +80,9 @@ test('the list and the task’s screen count alike: each student once, and no la
     { batchId: 'b', studentId: 'latecomer', joinedAt: 11 },
     { batchId: 'c', studentId: 'elsewhere', joinedAt: 0 },
   ];
-  const months = [{ studentId: 'both', done: { t: { correct: 5, total: 10 } } }];
+  const months = [
+    { studentId: 'both', done: { t: encodeTaskScore({ correct: 5, total: 10, late: false }) } },
+  ];
   expect(repeatCompletion([shared], rosters, months)).toEqual({ done: 1, of: 2 });
   const rows = handinsOf([shared], rosters, [{ taskId: 't', studentId: 'both' }]);
   expect(rows.map(({ student, result }) => [student.studentId, !!result])).toEqual([
