@@ -1,4 +1,3 @@
-import { lazy, Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { typeScale } from '../../config/tokens';
@@ -6,24 +5,23 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { Row, Stack } from '../layout/Stack';
 import { useWidth } from '../layout/useWidth';
+import { createLazyModuleHook } from '../lazyModule';
 import { Text } from '../Text';
 import type { Plot } from './plot';
 
-function InWords({ summary }: Plot) {
+const useDrawingModule = createLazyModuleHook(() => import('./Drawing'));
+
+/** Shows `summary` as text if the chart library fails to load, as it does in an offline browser. */
+function LazyDrawing(plot: Plot) {
+  const { loadedModule, hasFailed } = useDrawingModule();
+  if (loadedModule) return <loadedModule.Drawing {...plot} />;
+  if (!hasFailed) return null;
   return (
     <Text variant="small" tone="secondary">
-      {summary}
+      {plot.summary}
     </Text>
   );
 }
-
-// A browser that is offline cannot fetch the library, and then gives the figures in words.
-const Drawing = lazy(() =>
-  import('./Drawing').then(
-    (loaded) => ({ default: loaded.Drawing }),
-    () => ({ default: InWords }),
-  ),
-);
 
 interface Props
   extends Pick<Plot, 'points' | 'format' | 'max'>, Partial<Pick<Plot, 'kind' | 'hue' | 'height'>> {
@@ -79,9 +77,7 @@ export function Chart({
             hint={emptyHint}
           />
         ) : (
-          <Suspense>
-            <Drawing {...{ kind, points, format, hue, max, width, height, summary }} />
-          </Suspense>
+          <LazyDrawing {...{ kind, points, format, hue, max, width, height, summary }} />
         )}
       </View>
     </Card>
