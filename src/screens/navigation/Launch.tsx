@@ -6,16 +6,19 @@ import type { Services } from '../../api/services';
 import { HouseholdContext } from '../../store/hooks';
 import { openHousehold, type Household } from '../../store/household';
 import { CrashGuard } from './CrashGuard';
+import { deferConnections } from './deferConnections';
 import { Halt } from './Halt';
 import { Root } from './Root';
 
 /** Opens the device's sealed storage behind the splash screen, and then shows the app. */
 export function Launch({ services }: { services: Services }) {
+  const [{ deferredServices, connectAfterPaint }] = useState(() => deferConnections(services));
   const [opened, setOpened] = useState<Household | Failure>();
 
   useEffect(() => {
-    if (!opened) void openHousehold(services).catch(asFailure).then(setOpened);
-  }, [opened, services]);
+    if (opened) connectAfterPaint();
+    else void openHousehold(deferredServices).catch(asFailure).then(setOpened);
+  }, [opened, deferredServices, connectAfterPaint]);
 
   useEffect(() => {
     if (!opened || opened instanceof Failure) return;
