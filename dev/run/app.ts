@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { createServer } from 'node:http';
+import { createServer, type Server } from 'node:http';
 import path from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import sirv from 'sirv';
@@ -70,19 +70,39 @@ function fingerprint(): string {
   return hash.digest('hex');
 }
 
+interface ExportOptions {
+  projectDirectory: string;
+  outputDirectory: string;
+  args: string[];
+  env?: Record<string, string>;
+}
+
+/** Runs `expo export` with `args` in `projectDirectory`. */
+export function exportProject({ projectDirectory, outputDirectory, args, env }: ExportOptions) {
+  return run('expo', ['export', ...args, '--output-dir', outputDirectory], {
+    cwd: projectDirectory,
+    env: { ...expoOptions.env, ...env },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+/** Serves a web export as a single-page app on the loopback interface. */
+export async function serveDirectory(directory: string, port: number): Promise<Server> {
+  const server = createServer(sirv(directory, { single: true, etag: true }));
+  await once(server.listen(port, loopback), 'listening');
+  return server;
+}
+
 /** Serves a minified web export of the dev entry, made afresh only when a source has changed. */
 export async function serveExport(ports: Ports): Promise<void> {
   await requireFreePorts(loopback, [ports.app]);
-  const folder = path.join(root, 'dev/dist', String(ports.app));
-  const stamp = path.join(folder, `.${fingerprint()}`);
+  const outputDirectory = path.join(root, 'dev/dist', String(ports.app));
+  const stamp = path.join(outputDirectory, `.${fingerprint()}`);
   if (!existsSync(stamp)) {
     console.log('Exporting the app…');
-    await run('expo', ['export', '--platform', 'web', '--output-dir', folder], {
-      ...expoOptions,
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
+    const args = ['--platform', 'web'];
+    await exportProject({ projectDirectory: expoOptions.cwd, outputDirectory, args });
     writeFileSync(stamp, '');
   }
-  const files = sirv(folder, { single: true, etag: true });
-  await once(createServer(files).listen(ports.app, loopback), 'listening');
+  await serveDirectory(outputDirectory, ports.app);
 }

@@ -114,6 +114,9 @@ export async function provideEmulators(options: Options): Promise<void> {
   }
 }
 
+export const getCallableUrl = (ports: Ports, name: CallName) =>
+  `http://${loopback}:${ports.functions}/${projectId}/${region}/${name}`;
+
 /** A function's first call starts its process, which takes seconds. An empty call is only refused. */
 export async function warmFunctions(ports: Ports, names: CallName[]): Promise<void> {
   const request = {
@@ -121,9 +124,5 @@ export async function warmFunctions(ports: Ports, names: CallName[]): Promise<vo
     headers: { 'content-type': 'application/json' },
     body: '{"data":{}}',
   };
-  await Promise.all(
-    names.map((name) =>
-      fetch(`http://${loopback}:${ports.functions}/${projectId}/${region}/${name}`, request),
-    ),
-  );
+  await Promise.all(names.map((name) => fetch(getCallableUrl(ports, name), request)));
 }

@@ -11,10 +11,13 @@ export async function watchFlash(page: Page) {
       if (seen.length > 0 ? text !== seen.at(-1)?.text : text)
         seen.push({ text, at: performance.now() });
     };
-    requestAnimationFrame(function onFrame() {
-      painted.port2.postMessage(null);
-      requestAnimationFrame(onFrame);
-    });
+    // Anonymous, because tsx wraps a named function in a helper that the page does not have.
+    void (async () => {
+      for (;;) {
+        await new Promise(requestAnimationFrame);
+        painted.port2.postMessage(null);
+      }
+    })();
     return seen;
   });
   /** An empty text is a blank between numbers, and null is the end of a series. */
