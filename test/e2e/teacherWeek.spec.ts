@@ -129,7 +129,7 @@ test('teacher week: batches, homework, tracking, analytics, the roster and the p
       await expect(page.getByLabel(new RegExp(`^${chart}\\. .*\\d`))).toBeVisible();
     }
     const firstDue = dayOf(Date.now() - 4 * DAY, (await stored()).zone);
-    await named(page, 'radio', 'Pick dates').click();
+    await press(page, 'Pick dates');
     await fillIn(page, { From: addDays(firstDue, -1), To: firstDue });
     await expect(figure(page, 'Completion')).toContainText('2/3 done');
     await expect(listedUnder(page, 'Needs attention')).toHaveCount(0);

@@ -1,16 +1,17 @@
+import { IconButton } from '../../../components/Button';
+import { Choice } from '../../../components/forms/Choice';
 import { DateTimeField } from '../../../components/forms/DateTimeField';
-import { FilterPills } from '../../../components/forms/FilterPills';
 import { Grid } from '../../../components/layout/Grid';
+import { Row, Stack } from '../../../components/layout/Stack';
 import { rangeFor, type RangeChoice } from '../../../domain/figures/rangeChoice';
 import { localDay, localDayStart } from '../../../domain/format';
 import type { DayKey } from '../../../domain/model/time';
 
 const options = [
-  { value: 'week', label: 'This week' },
-  { value: 28, label: '4 weeks' },
-  { value: 84, label: '12 weeks' },
+  { value: 'week', label: 'Week', spokenLabel: 'This week' },
+  { value: 28, label: '4 wks', spokenLabel: '4 weeks' },
+  { value: 84, label: '12 wks', spokenLabel: '12 weeks' },
   { value: 365, label: 'Year' },
-  { value: 'dates', label: 'Pick dates', icon: 'calendar-outline' },
 ] as const;
 
 interface Props {
@@ -23,12 +24,23 @@ export function RangePicker({ value, onChange, today }: Props) {
   const picking = typeof value === 'object';
   return (
     <>
-      <FilterPills<'week' | 'dates' | number>
-        label="Date range"
-        options={options}
-        value={picking ? 'dates' : value}
-        onChange={(chosen) => onChange(chosen === 'dates' ? rangeFor(value, today) : chosen)}
-      />
+      <Row gap="none">
+        <Stack grow>
+          <Choice<'week' | number>
+            label="Date range"
+            hideLabel
+            fill
+            options={options}
+            value={picking ? undefined : value}
+            onChange={onChange}
+          />
+        </Stack>
+        <IconButton
+          icon="calendar-outline"
+          label="Pick dates"
+          onPress={() => onChange(rangeFor(value, today))}
+        />
+      </Row>
       {picking && (
         <Grid gap="md" balanced>
           <DateTimeField
