@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -22,6 +22,7 @@ interface Props<T> extends PageProps {
   after?: ReactNode;
   maxColumns?: number;
   onEndReached?: () => void;
+  listRef?: Ref<FlatList<T[]>>;
 }
 
 /** A page that ends in a long list, of which only the rows near the window are drawn. */
@@ -34,6 +35,7 @@ export function ListPage<T>({
   after,
   maxColumns = 3,
   onEndReached,
+  listRef,
   children,
   footer,
   onRefresh,
@@ -52,6 +54,7 @@ export function ListPage<T>({
     <Frame footer={footer} narrow={narrow}>
       {/* Rows are made here because changing `numColumns` remounts the list and its search field. */}
       <FlatList
+        ref={listRef}
         data={inRows(shown ?? [], columns)}
         keyExtractor={(row) => row.map(keyOf).join()}
         renderItem={({ item: row, index }) => (

@@ -1,4 +1,5 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import type { FlatList } from 'react-native';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { Choice } from '../../../components/forms/Choice';
@@ -54,12 +55,19 @@ function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) 
     [navigate, batchId],
   );
   const roster = view === 'roster' ? students : undefined;
+
   // With the keyboard open, the join code and shortcuts would push search results behind it.
   const isKeyboardVisible = useKeyboardVisibility();
   const showsBatchActions = !batch.archived && !isKeyboardVisible;
+  const listRef = useRef<FlatList>(null);
+  useEffect(() => {
+    // Hiding them moves the search field up, possibly above the current scroll offset.
+    if (isKeyboardVisible) listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [isKeyboardVisible]);
 
   return (
     <ListPage
+      listRef={listRef}
       title={batch.name}
       subtitle={describeLevel(batch.level)}
       onBack={goBack}

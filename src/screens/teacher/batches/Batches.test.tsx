@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
-import { DeviceEventEmitter, Share } from 'react-native';
+import { DeviceEventEmitter, FlatList, Share } from 'react-native';
 
 import { renderApp, wait } from '../../../../test/support/app/renderApp';
 import { Failure } from '../../../api/failure';
@@ -22,6 +22,8 @@ const documents = {
     activity: noActivity,
   },
 };
+
+const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 360, width: 360, height: 280 } };
 
 async function press(name) {
   fireEvent.press(screen.getByRole('button', { name }));
@@ -61,7 +63,6 @@ test('the code goes to the share sheet, and is copied only if that fails', async
 });
 
 test('the join code and shortcuts are hidden while the keyboard is open', async () => {
-  const keyboardEvent = { endCoordinates: { screenX: 0, screenY: 360, width: 360, height: 280 } };
   await renderApp('meera@example.com', { documents });
   await press(/K7M2QX/);
 
@@ -72,4 +73,13 @@ test('the join code and shortcuts are hidden while the keyboard is open', async 
   await act(async () => DeviceEventEmitter.emit('keyboardDidHide', keyboardEvent));
   expect(screen.getByText('Join code')).toBeOnTheScreen();
   expect(screen.getByText('Add students')).toBeOnTheScreen();
+});
+
+test('the roster scrolls to the top when the keyboard opens', async () => {
+  const scrollToOffset = jest.spyOn(FlatList.prototype, 'scrollToOffset');
+  await renderApp('meera@example.com', { documents });
+  await press(/K7M2QX/);
+
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', keyboardEvent));
+  expect(scrollToOffset).toHaveBeenCalledWith({ offset: 0, animated: false });
 });
