@@ -49,6 +49,8 @@ async function printed(page, button) {
     const pages = (await paper.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g);
     await expect(paper.locator('.page')).toHaveCount(pages.length);
   }
+  // Chromium throttles animation frames in a background tab, which delays each click by 2 s.
+  await page.bringToFront();
   return paper;
 }
 
