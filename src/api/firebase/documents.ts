@@ -47,10 +47,11 @@ export function documentBackend(db: Firestore): DocumentBackend {
 
   /**
    * Reads `path` in a request of its own. `getDocFromServer` shares the listen stream, so it
-   * rejects while that stream is backing off or `reconnect` is restarting it.
+   * rejects while that stream is backing off or `reconnect` is restarting it. The second attempt
+   * covers a write to `path` between the read and the commit.
    */
   const fetchDocument = (path: string) =>
-    runTransaction(db, (transaction) => transaction.get(doc(db, path)), { maxAttempts: 1 });
+    runTransaction(db, (transaction) => transaction.get(doc(db, path)), { maxAttempts: 2 });
 
   return {
     get: <Result>(read: Read<Result>) =>

@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+import { commonReads } from '../../api/reads/common';
 import type { Millis } from '../../domain/model/time';
 import type { User } from '../../domain/model/user';
 import type { AppThunk, RootState } from '../store';
@@ -36,6 +37,14 @@ export const { userReceived, connectionChanged } = account.actions;
 export const selectOffline = (state: RootState) => state.account.offline;
 
 export const selectIsClockSynced = (state: RootState) => state.account.lastServerTime > 0;
+
+/** Fetches the user document once, independently of its listener. */
+export const fetchUser =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, _, { uid, get }) => {
+    const user = await get(commonReads.user(uid));
+    if (user) dispatch(userReceived(user));
+  };
 
 export const readServerClock =
   (): AppThunk<Promise<void>> =>

@@ -98,3 +98,18 @@ test.each([60, -60])(
     expect(selectHomework(stateOf(reopened))).toMatchObject([{ ready: true }, { ready: true }]);
   },
 );
+
+test('a refused batch read purges the batch before the user listener fires', async () => {
+  const { server, phone } = await signedIn('riya', { documents: taskDocuments('a') });
+  const backend = server.connect();
+  const watchExceptUser = (read, observer) =>
+    read.path === 'users/s1' ? () => undefined : backend.watch(read, observer);
+  server.connect = () => ({ ...backend, watch: watchExceptUser });
+  const household = await phone.launch();
+  await pass();
+
+  server.put({ 'users/s1': { ...server.documents['users/s1'], batchIds: [], memberships: [] } });
+  server.become({ refused: ['batches/b1'] });
+  await pass();
+  expect(stateOf(household).downloads.byTask).toEqual({});
+});

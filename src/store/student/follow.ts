@@ -4,14 +4,17 @@ import { earliestDueShown } from '../../domain/homework/homework';
 import type { Millis } from '../../domain/model/time';
 import type { Listeners } from '../listeners';
 import { observe } from '../observe';
-import { selectIsClockSynced, trueNow } from '../slices/account';
-import type { AccountStore } from '../store';
+import { fetchUser, selectIsClockSynced, trueNow } from '../slices/account';
+import type { AccountStore, RootState } from '../store';
 import type { Tools } from '../tools';
 import { selectHomework, selectHomeworkIsLive, homeworkReadsOf } from './homework';
 import { refreshReminders, registerForPush } from './reminding';
 
 /** Past this, `setTimeout` overflows and fires at once. */
 const LONGEST_WAIT_MS = 2 ** 31 - 1;
+
+const selectHasRefusedRead = ({ reads }: RootState) =>
+  Object.values(reads.statuses).includes('refused');
 
 /** While a student is at the device, keeps their tasks, downloads and reminders up to date. */
 export function followHomework(
@@ -42,7 +45,13 @@ export function followHomework(
     nextOpening = setTimeout(catchUp, Math.min(LONGEST_WAIT_MS, ...waits.filter((ms) => ms > 0)));
   }
 
-  // Both selectors depend on `clockError`, which changes when `serverTime` responds.
+  /** After a removal, a batch's listener can be refused before the user's listener has fired. */
+  function refetchMemberships([hasRefusedRead]: readonly [boolean]) {
+    // On failure, the user's listener still delivers the change.
+    if (hasRefusedRead) dispatch(fetchUser()).catch(() => undefined);
+  }
+
+  // The first two selectors depend on `clockError`, which changes when `serverTime` responds.
   const stops = [
     observe(
       store,
@@ -59,6 +68,7 @@ export function followHomework(
       ],
       catchUp,
     ),
+    observe(store, (state) => [selectHasRefusedRead(state)], refetchMemberships),
   ];
   void dispatch(registerForPush()).then(() => dispatch(refreshReminders()));
 

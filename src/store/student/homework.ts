@@ -2,7 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { failedWith } from '../../api/failure';
-import { commonReads } from '../../api/reads/common';
 import { homeReads } from '../../api/reads/home';
 import {
   earliestDueShown,
@@ -14,7 +13,7 @@ import {
 import type { Millis } from '../../domain/model/time';
 import type { User } from '../../domain/model/user';
 import { markWork } from '../../domain/scoring/marking';
-import { trueNow, userReceived } from '../slices/account';
+import { fetchUser, trueNow } from '../slices/account';
 import { downloadsDropped, questionsOf } from '../slices/downloads';
 import { resultFetched, resultOf } from '../slices/reads';
 import { selectResultsOnDevice } from '../slices/results';
@@ -109,8 +108,7 @@ export const fetchProgress =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { uid, get, services }) => {
     const read = homeReads.ownResults(uid, earliestDueShown(dispatch(trueNow())));
-    const [user, data] = await Promise.all([get(commonReads.user(uid)), get(read)]);
-    if (user) dispatch(userReceived(user));
+    const [data] = await Promise.all([get(read), dispatch(fetchUser())]);
     dispatch(resultFetched({ read, data, at: services.now() }));
   };
 

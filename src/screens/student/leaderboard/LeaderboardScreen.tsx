@@ -4,13 +4,13 @@ import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { FilterPills } from '../../../components/forms/FilterPills';
 import { Page } from '../../../components/layout/Page';
-import { Loadable, shownData, type Loading } from '../../../components/Loadable';
+import { Loadable, shownData } from '../../../components/Loadable';
 import { RowGroup } from '../../../components/RowGroup';
 import { useLayout } from '../../../components/theme/useLayout';
 import { spokenRow } from '../../../components/TopPerformers';
 import type { BoardRow } from '../../../domain/scoring/board';
 import { nextGoal } from '../../../domain/scoring/boardWords';
-import { useAppDispatch, useSession, useStudent } from '../../../store/hooks';
+import { useAppDispatch, useSession } from '../../../store/hooks';
 import { preferencesChanged } from '../../../store/slices/preferences';
 import { BoardView } from '../../board/BoardView';
 import { RankRow } from '../../board/RankRow';
@@ -81,28 +81,21 @@ export function LeaderboardScreen({ navigation }: StudentTabProps<'Leaderboard'>
           }
         />
       ) : (
-        <NoBatchState source={source} onJoin={() => setSheet('join')} />
+        <Loadable source={source}>
+          {() => (
+            <EmptyState
+              icon="people-outline"
+              title="You are not in a batch"
+              hint="Ask your teacher for a code, and climb the board with your class."
+              action={{ label: 'Join a batch', icon: 'add', onPress: () => setSheet('join') }}
+            />
+          )}
+        </Loadable>
       )}
       {sheet === 'points' && <PointsGuide onClose={() => setSheet(null)} />}
       {sheet === 'join' && <JoinBatchSheet onClose={() => setSheet(null)} />}
     </Page>
   );
-}
-
-function NoBatchState({ source, onJoin }: { source: Loading<unknown>; onJoin(): void }) {
-  const { batchIds } = useStudent();
-  const emptyState = (
-    <EmptyState
-      icon="people-outline"
-      title="You are not in a batch"
-      hint="Ask your teacher for a code, and climb the board with your class."
-      action={{ label: 'Join a batch', icon: 'add', onPress: onJoin }}
-    />
-  );
-  // After a removal, the batch read can be refused before the new `batchIds` arrives.
-  const isOnlyBatchRefused = source.status === 'refused' && batchIds.length === 1;
-  if (isOnlyBatchRefused) return emptyState;
-  return <Loadable source={source}>{() => emptyState}</Loadable>;
 }
 
 function OwnRow({ rows, own }: { rows: BoardRow[]; own: BoardRow }) {
