@@ -18,6 +18,9 @@ import type { Read } from '../reads/read';
 import { request, translate } from './failures';
 import { queryFor } from './queries';
 
+/** With retries enabled, the SDK fails an internal assertion when a token refresh fails offline. */
+const SINGLE_ATTEMPT = { maxAttempts: 1 };
+
 /** A document as plain data, fit for the store and for storage. */
 function plainData(snapshot: DocumentSnapshot): DocumentData | null {
   const data = snapshot.data();
@@ -42,16 +45,20 @@ export function documentBackend(db: Firestore): DocumentBackend {
   /** A plain write made offline would hang and commit later. A transaction fails and is gone. */
   const write = (change: (transaction: Transaction) => unknown) =>
     request(() =>
-      runTransaction(db, async (transaction) => void change(transaction), { maxAttempts: 1 }),
+      runTransaction(db, async (transaction) => void change(transaction), SINGLE_ATTEMPT),
     );
 
   /**
    * Reads `path` in a request of its own. `getDocFromServer` shares the listen stream, so it
-   * rejects while that stream is backing off or `reconnect` is restarting it. The second attempt
-   * covers a write to `path` between the read and the commit.
+   * rejects while that stream is backing off or `reconnect` is restarting it. Resolves without
+   * waiting for the empty commit, which costs a round trip and fails if `path` has changed.
    */
   const fetchDocument = (path: string) =>
-    runTransaction(db, (transaction) => transaction.get(doc(db, path)), { maxAttempts: 2 });
+    new Promise<DocumentSnapshot>((resolve, reject) => {
+      const readDocument = (transaction: Transaction) =>
+        transaction.get(doc(db, path)).then(resolve);
+      runTransaction(db, readDocument, SINGLE_ATTEMPT).catch(reject);
+    });
 
   return {
     get: <Result>(read: Read<Result>) =>
