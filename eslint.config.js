@@ -93,6 +93,12 @@ module.exports = defineConfig([
     ignores: tests,
     rules: ban(...inTheApp, banned.firebase),
   },
+  {
+    // `getComponent` with `require` evaluates a screen's modules when it is first opened. Unlike
+    // `import()`, it keeps them in the same bundle, so every screen still opens offline.
+    files: ['src/screens/navigation/*Navigator.tsx'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   { files: ['src/api/**/*.{ts,tsx}'], ignores: tests, rules: ban(...inTheApp) },
   {
     files: ['src/domain/**/*.ts'],

@@ -3,13 +3,6 @@ import { useEffect } from 'react';
 
 import { prepareEntrance } from '../../store/entrance';
 import { useDevice, useHousehold } from '../../store/hooks';
-import { ForgotPasswordScreen } from '../account/ForgotPasswordScreen';
-import { JoinScreen } from '../account/JoinScreen';
-import { RegisterScreen } from '../account/RegisterScreen';
-import { SignInScreen } from '../account/SignInScreen';
-import { StartScreen } from '../account/StartScreen';
-import { UnlockScreen } from '../account/UnlockScreen';
-import { WhoIsPractisingScreen } from '../account/WhoIsPractisingScreen';
 import { Routed, useStackLook } from './Routed';
 import type { EntranceRoutes } from './routes';
 
@@ -26,13 +19,36 @@ export function EntranceNavigator() {
   return (
     <Routed routes={[first, ...again]}>
       <Stack.Navigator screenOptions={useStackLook()}>
-        {hasStudents && <Stack.Screen name="WhoIsPractising" component={WhoIsPractisingScreen} />}
-        <Stack.Screen name="Welcome" component={StartScreen} />
-        <Stack.Screen name="Unlock" component={UnlockScreen} />
-        <Stack.Screen name="SignIn" component={SignInScreen} />
-        <Stack.Screen name="Register" component={RegisterScreen} />
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="ForgotPassword" component={ForgotPasswordScreen} />
+        {hasStudents && (
+          <Stack.Screen
+            name="WhoIsPractising"
+            getComponent={() => require('../account/WhoIsPractisingScreen').WhoIsPractisingScreen}
+          />
+        )}
+        <Stack.Screen
+          name="Welcome"
+          getComponent={() => require('../account/StartScreen').StartScreen}
+        />
+        <Stack.Screen
+          name="Unlock"
+          getComponent={() => require('../account/UnlockScreen').UnlockScreen}
+        />
+        <Stack.Screen
+          name="SignIn"
+          getComponent={() => require('../account/SignInScreen').SignInScreen}
+        />
+        <Stack.Screen
+          name="Register"
+          getComponent={() => require('../account/RegisterScreen').RegisterScreen}
+        />
+        <Stack.Screen
+          name="Join"
+          getComponent={() => require('../account/JoinScreen').JoinScreen}
+        />
+        <Stack.Screen
+          name="ForgotPassword"
+          getComponent={() => require('../account/ForgotPasswordScreen').ForgotPasswordScreen}
+        />
       </Stack.Navigator>
     </Routed>
   );

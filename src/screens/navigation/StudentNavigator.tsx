@@ -1,23 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { tabIcon, useTabLook } from '../../components/layout/tabs';
+import { tabIcon } from '../../components/layout/tabs';
 import { useAppSelector } from '../../store/hooks';
 import { selectRun } from '../../store/slices/drill';
-import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
-import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
-import { PictureLockScreen } from '../account/PictureLockScreen';
-import { PrivacyScreen } from '../account/PrivacyScreen';
-import { DrillScreen } from '../drill/DrillScreen';
-import { ReplayScreen } from '../replay/ReplayScreen';
-import { ResultScreen } from '../result/ResultScreen';
-import { StudentHomeScreen } from '../student/home/StudentHomeScreen';
-import { UploadsScreen } from '../student/home/UploadsScreen';
-import { LeaderboardScreen } from '../student/leaderboard/LeaderboardScreen';
-import { PracticeScreen } from '../student/practice/PracticeScreen';
-import { HistoryScreen } from '../student/profile/HistoryScreen';
-import { StudentProfileScreen } from '../student/profile/StudentProfileScreen';
-import { Routed, useStackLook } from './Routed';
+import { useStackProps, useTabProps } from './navigatorProps';
+import { Routed } from './Routed';
 import type { StudentRoutes, StudentTabRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<StudentRoutes>();
@@ -25,11 +13,27 @@ const Tab = createBottomTabNavigator<StudentTabRoutes>();
 
 function Tabs() {
   return (
-    <Tab.Navigator {...useTabLook()}>
-      <Tab.Screen name="Home" component={StudentHomeScreen} options={tabIcon('home')} />
-      <Tab.Screen name="Practice" component={PracticeScreen} options={tabIcon('calculator')} />
-      <Tab.Screen name="Leaderboard" component={LeaderboardScreen} options={tabIcon('trophy')} />
-      <Tab.Screen name="Profile" component={StudentProfileScreen} options={tabIcon('person')} />
+    <Tab.Navigator {...useTabProps()}>
+      <Tab.Screen
+        name="Home"
+        getComponent={() => require('../student/home/StudentHomeScreen').StudentHomeScreen}
+        options={tabIcon('home')}
+      />
+      <Tab.Screen
+        name="Practice"
+        getComponent={() => require('../student/practice/PracticeScreen').PracticeScreen}
+        options={tabIcon('calculator')}
+      />
+      <Tab.Screen
+        name="Leaderboard"
+        getComponent={() => require('../student/leaderboard/LeaderboardScreen').LeaderboardScreen}
+        options={tabIcon('trophy')}
+      />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => require('../student/profile/StudentProfileScreen').StudentProfileScreen}
+        options={tabIcon('person')}
+      />
     </Tab.Navigator>
   );
 }
@@ -38,17 +42,45 @@ export function StudentNavigator() {
   const drilling = useAppSelector((state) => selectRun(state) !== null);
   return (
     <Routed routes={[{ name: 'Tabs' }, ...(drilling ? [{ name: 'Drill' }] : [])]}>
-      <Stack.Navigator screenOptions={useStackLook()}>
+      <Stack.Navigator {...useStackProps()}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Drill" component={DrillScreen} options={{ gestureEnabled: false }} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="Uploads" component={UploadsScreen} />
-        <Stack.Screen name="PictureLock" component={PictureLockScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="Replay" component={ReplayScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen
+          name="Drill"
+          getComponent={() => require('../drill/DrillScreen').DrillScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen
+          name="History"
+          getComponent={() => require('../student/profile/HistoryScreen').HistoryScreen}
+        />
+        <Stack.Screen
+          name="Uploads"
+          getComponent={() => require('../student/home/UploadsScreen').UploadsScreen}
+        />
+        <Stack.Screen
+          name="PictureLock"
+          getComponent={() => require('../account/PictureLockScreen').PictureLockScreen}
+        />
+        <Stack.Screen
+          name="Result"
+          getComponent={() => require('../result/ResultScreen').ResultScreen}
+        />
+        <Stack.Screen
+          name="Replay"
+          getComponent={() => require('../replay/ReplayScreen').ReplayScreen}
+        />
+        <Stack.Screen
+          name="ChangePassword"
+          getComponent={() => require('../account/ChangePasswordScreen').ChangePasswordScreen}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          getComponent={() => require('../account/DeleteAccountScreen').DeleteAccountScreen}
+        />
+        <Stack.Screen
+          name="Privacy"
+          getComponent={() => require('../account/PrivacyScreen').PrivacyScreen}
+        />
       </Stack.Navigator>
     </Routed>
   );

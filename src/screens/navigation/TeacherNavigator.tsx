@@ -1,27 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
-import { tabIcon, useTabLook } from '../../components/layout/tabs';
-import { ChangePasswordScreen } from '../account/ChangePasswordScreen';
-import { DeleteAccountScreen } from '../account/DeleteAccountScreen';
-import { PrivacyScreen } from '../account/PrivacyScreen';
-import { TeacherProfileScreen } from '../account/TeacherProfileScreen';
-import { ReplayScreen } from '../replay/ReplayScreen';
-import { ResultScreen } from '../result/ResultScreen';
-import { AnalyticsScreen } from '../teacher/analytics/AnalyticsScreen';
-import { TaskListScreen } from '../teacher/assignments/TaskListScreen';
-import { TaskScreen } from '../teacher/assignments/TaskScreen';
-import { BatchScreen } from '../teacher/batches/BatchScreen';
-import { BatchSettingsScreen } from '../teacher/batches/BatchSettingsScreen';
-import { BatchesScreen } from '../teacher/batches/BatchesScreen';
-import { SyllabusScreen } from '../teacher/batches/SyllabusScreen';
-import { ClassroomScreen } from '../teacher/classroom/ClassroomScreen';
-import { TaskEditorScreen } from '../teacher/editor/TaskEditorScreen';
-import { ReteachScreen } from '../teacher/mastery/ReteachScreen';
-import { AddStudentsScreen } from '../teacher/paperwork/AddStudentsScreen';
-import { WorksheetScreen } from '../teacher/paperwork/WorksheetScreen';
-import { StudentScreen } from '../teacher/students/StudentScreen';
-import { Routed, useStackLook } from './Routed';
+import { tabIcon } from '../../components/layout/tabs';
+import { useStackProps, useTabProps } from './navigatorProps';
+import { Routed } from './Routed';
 import type { TeacherRoutes, TeacherTabRoutes } from './routes';
 
 const Stack = createNativeStackNavigator<TeacherRoutes>();
@@ -29,11 +11,27 @@ const Tab = createBottomTabNavigator<TeacherTabRoutes>();
 
 function Tabs() {
   return (
-    <Tab.Navigator {...useTabLook()}>
-      <Tab.Screen name="Batches" component={BatchesScreen} options={tabIcon('people')} />
-      <Tab.Screen name="Assignments" component={TaskListScreen} options={tabIcon('clipboard')} />
-      <Tab.Screen name="Analytics" component={AnalyticsScreen} options={tabIcon('stats-chart')} />
-      <Tab.Screen name="Profile" component={TeacherProfileScreen} options={tabIcon('person')} />
+    <Tab.Navigator {...useTabProps()}>
+      <Tab.Screen
+        name="Batches"
+        getComponent={() => require('../teacher/batches/BatchesScreen').BatchesScreen}
+        options={tabIcon('people')}
+      />
+      <Tab.Screen
+        name="Assignments"
+        getComponent={() => require('../teacher/assignments/TaskListScreen').TaskListScreen}
+        options={tabIcon('clipboard')}
+      />
+      <Tab.Screen
+        name="Analytics"
+        getComponent={() => require('../teacher/analytics/AnalyticsScreen').AnalyticsScreen}
+        options={tabIcon('stats-chart')}
+      />
+      <Tab.Screen
+        name="Profile"
+        getComponent={() => require('../account/TeacherProfileScreen').TeacherProfileScreen}
+        options={tabIcon('person')}
+      />
     </Tab.Navigator>
   );
 }
@@ -41,23 +39,68 @@ function Tabs() {
 export function TeacherNavigator() {
   return (
     <Routed routes={[{ name: 'Tabs' }]}>
-      <Stack.Navigator screenOptions={useStackLook()}>
+      <Stack.Navigator {...useStackProps()}>
         <Stack.Screen name="Tabs" component={Tabs} />
-        <Stack.Screen name="Batch" component={BatchScreen} />
-        <Stack.Screen name="BatchSettings" component={BatchSettingsScreen} />
-        <Stack.Screen name="Syllabus" component={SyllabusScreen} />
-        <Stack.Screen name="Student" component={StudentScreen} />
-        <Stack.Screen name="AddStudents" component={AddStudentsScreen} />
-        <Stack.Screen name="Reteach" component={ReteachScreen} />
-        <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
-        <Stack.Screen name="Task" component={TaskScreen} />
-        <Stack.Screen name="Worksheet" component={WorksheetScreen} />
-        <Stack.Screen name="Classroom" component={ClassroomScreen} />
-        <Stack.Screen name="Result" component={ResultScreen} />
-        <Stack.Screen name="Replay" component={ReplayScreen} />
-        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen
+          name="Batch"
+          getComponent={() => require('../teacher/batches/BatchScreen').BatchScreen}
+        />
+        <Stack.Screen
+          name="BatchSettings"
+          getComponent={() => require('../teacher/batches/BatchSettingsScreen').BatchSettingsScreen}
+        />
+        <Stack.Screen
+          name="Syllabus"
+          getComponent={() => require('../teacher/batches/SyllabusScreen').SyllabusScreen}
+        />
+        <Stack.Screen
+          name="Student"
+          getComponent={() => require('../teacher/students/StudentScreen').StudentScreen}
+        />
+        <Stack.Screen
+          name="AddStudents"
+          getComponent={() => require('../teacher/paperwork/AddStudentsScreen').AddStudentsScreen}
+        />
+        <Stack.Screen
+          name="Reteach"
+          getComponent={() => require('../teacher/mastery/ReteachScreen').ReteachScreen}
+        />
+        <Stack.Screen
+          name="TaskEditor"
+          getComponent={() => require('../teacher/editor/TaskEditorScreen').TaskEditorScreen}
+        />
+        <Stack.Screen
+          name="Task"
+          getComponent={() => require('../teacher/assignments/TaskScreen').TaskScreen}
+        />
+        <Stack.Screen
+          name="Worksheet"
+          getComponent={() => require('../teacher/paperwork/WorksheetScreen').WorksheetScreen}
+        />
+        <Stack.Screen
+          name="Classroom"
+          getComponent={() => require('../teacher/classroom/ClassroomScreen').ClassroomScreen}
+        />
+        <Stack.Screen
+          name="Result"
+          getComponent={() => require('../result/ResultScreen').ResultScreen}
+        />
+        <Stack.Screen
+          name="Replay"
+          getComponent={() => require('../replay/ReplayScreen').ReplayScreen}
+        />
+        <Stack.Screen
+          name="ChangePassword"
+          getComponent={() => require('../account/ChangePasswordScreen').ChangePasswordScreen}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          getComponent={() => require('../account/DeleteAccountScreen').DeleteAccountScreen}
+        />
+        <Stack.Screen
+          name="Privacy"
+          getComponent={() => require('../account/PrivacyScreen').PrivacyScreen}
+        />
       </Stack.Navigator>
     </Routed>
   );

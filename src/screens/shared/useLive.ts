@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { shallowEqual } from 'react-redux';
 
 import type { Read } from '../../api/reads/read';
@@ -54,12 +54,14 @@ export function useCachedResults<Data>(reads: Read<Data>[]): Data[] | undefined 
 /** Listens to reads of one kind while the screen is in view. `data` waits for all of them. */
 export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
   const { hold } = useSession();
-  const wanted = useIsFocused() ? JSON.stringify(reads) : '[]';
+  const serializedReads = JSON.stringify(reads);
 
-  useEffect(() => {
-    const releases = (JSON.parse(wanted) as Read<unknown>[]).map(hold);
-    return () => releases.forEach((release) => release());
-  }, [hold, wanted]);
+  useFocusEffect(
+    useCallback(() => {
+      const releases = (JSON.parse(serializedReads) as Read<unknown>[]).map(hold);
+      return () => releases.forEach((release) => release());
+    }, [hold, serializedReads]),
+  );
 
   const data = useCachedResults(reads);
   return { ...useReadState(reads), data };
