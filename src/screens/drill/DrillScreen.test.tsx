@@ -42,6 +42,8 @@ test('the screen stays awake until zero, when the digits typed are handed in', a
   expect(mockAwake.holders).toBe(1);
 
   await wait(1000);
+  // Runs the timer that opens Result, which is set when the effects of the last tick are flushed.
+  await wait(100);
   expect(screen.getByLabelText(/^Score: /)).toBeOnTheScreen();
   expect(answersSent()).toEqual([42]);
   expect(mockAwake.holders).toBe(0);

@@ -28,7 +28,11 @@ export function DrillScreen({ navigation }: StudentProps<'Drill'>) {
     if (running) return;
     const results = selectResultsOnDevice(store.getState());
     if (drill && results.some(({ attempt }) => attempt.id === drill.id)) {
-      return navigation.replace('Result', { attemptId: drill.id, fresh: true });
+      // Deferred by one task, so that the upload is sent before Result's first render blocks it.
+      const timer = setTimeout(() =>
+        navigation.replace('Result', { attemptId: drill.id, fresh: true }),
+      );
+      return () => clearTimeout(timer);
     }
     toast('Nothing was answered, so that one does not count.');
     navigation.goBack();
