@@ -23,7 +23,16 @@ export function withActiveDay(activeDays: DayKey[], day: DayKey): DayKey[] {
   return activeDays.includes(day) ? activeDays : [...activeDays, day].sort();
 }
 
-export const latestRun = (activeDays: DayKey[]): Run | null => runsOf(activeDays).at(-1) ?? null;
+/** Scans backwards from the end, so the cost depends on the run's length and not on the history. */
+export function latestRun(activeDays: DayKey[]): Run | null {
+  const lastIndex = activeDays.length - 1;
+  const lastDay = activeDays[lastIndex];
+  if (lastDay === undefined) return null;
+  const indexBeforeRun = activeDays.findLastIndex(
+    (day, index) => daysBetween(day, lastDay) > lastIndex - index,
+  );
+  return { length: lastIndex - indexBeforeRun, lastDay };
+}
 
 /** A streak lives through today even before today's drill is done. */
 export function streakLength(run: Run | null, today: DayKey): number {

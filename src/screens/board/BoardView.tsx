@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../components/Card';
@@ -24,6 +24,9 @@ const spans = [
 ] as const;
 
 const PODIUM = 3;
+
+/** Enough rows to fill a phone's screen. The rest follow in a background render. */
+const INITIAL_ROW_COUNT = 10;
 
 interface RankingProps {
   /** The student who is looking. */
@@ -79,6 +82,7 @@ function Ranking({
   noPoints,
   underPodium,
 }: RankingProps & { rows: BoardRow[] }) {
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const ranked = rows.map(({ studentId, accuracy, ...row }): Performer => ({
     ...row,
     id: studentId,
@@ -92,10 +96,8 @@ function Ranking({
       <ShowMore items={ranked} atFirst={atFirst} of="the leaderboard">
         {(shown) => (
           <View role="list" aria-label="Ranking">
-            {shown.slice(top.length).map(({ id, ...row }, index) => (
-              <MovingRow key={id} id={id} place={top.length + index} {...spokenRow(row)}>
-                <RankRow {...row} />
-              </MovingRow>
+            {shown.slice(top.length, rowLimit).map((row, index) => (
+              <RankingItem key={row.id} index={top.length + index} {...row} />
             ))}
           </View>
         )}
@@ -120,5 +122,18 @@ function Ranking({
     </Reordering>
   );
 }
+
+/** Memoized, so that a live update re-renders only the rows that changed or moved. */
+const RankingItem = memo(function RankingItem({
+  id,
+  index,
+  ...row
+}: Performer & { index: number }) {
+  return (
+    <MovingRow id={id} place={index} {...spokenRow(row)}>
+      <RankRow {...row} />
+    </MovingRow>
+  );
+});
 
 const styles = StyleSheet.create({ list: { padding: space.xs } });

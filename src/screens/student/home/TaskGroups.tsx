@@ -3,6 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Deferred } from '../../../components/Deferred';
 import { EmptyState } from '../../../components/EmptyState';
 import { Columns } from '../../../components/layout/Columns';
 import { Dialog } from '../../../components/overlays/Dialog';
@@ -82,7 +83,7 @@ export function TaskGroups({ homework, summary }: Props) {
           </>
         }
         right={
-          <>
+          <Deferred>
             {summary}
             <TaskSection
               title="Done"
@@ -90,7 +91,7 @@ export function TaskGroups({ homework, summary }: Props) {
               collapsedCount={3}
               {...sectionProps}
             />
-          </>
+          </Deferred>
         }
       />
       {chosen && !chosen.outcome && (

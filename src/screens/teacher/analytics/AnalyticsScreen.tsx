@@ -1,5 +1,6 @@
 import { useDeferredValue, useState } from 'react';
 
+import { Deferred } from '../../../components/Deferred';
 import { EmptyState } from '../../../components/EmptyState';
 import { Select } from '../../../components/forms/Select';
 import { Page } from '../../../components/layout/Page';
@@ -104,7 +105,9 @@ function Report({ batchId, register }: { batchId: string; register: Register }) 
   return (
     <>
       <BatchFigures register={settled} />
-      <BatchMastery batchId={batchId} />
+      <Deferred>
+        <BatchMastery batchId={batchId} />
+      </Deferred>
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 
+import { Deferred } from '../../../components/Deferred';
 import { Grid } from '../../../components/layout/Grid';
 import {
   behindWithTasks,
@@ -55,7 +56,9 @@ export const BatchFigures = memo(function BatchFigures({ register }: { register:
           />
         )}
       </Grid>
-      <Trends register={register} />
+      <Deferred>
+        <Trends register={register} />
+      </Deferred>
     </>
   );
 });

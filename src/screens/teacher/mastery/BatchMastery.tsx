@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 
 import { IconWell } from '../../../components/Icon';
 import { ListCard } from '../../../components/ListCard';
@@ -18,7 +19,7 @@ function summaryOf([largest, ...others]: ReteachGroup<unknown>[]): string {
   return `${formulaName(largest.formula)} to ${plural(largest.children.length, 'student')}${more}`;
 }
 
-export function BatchMastery({ batchId }: { batchId: string }) {
+export const BatchMastery = memo(function BatchMastery({ batchId }: { batchId: string }) {
   const { navigate } = useNavigation<TeacherProps<'Tabs'>['navigation']>();
   return (
     <Section title="Formula mastery" hint="From each student’s latest sums, whatever the dates">
@@ -46,4 +47,4 @@ export function BatchMastery({ batchId }: { batchId: string }) {
       </Loadable>
     </Section>
   );
-}
+});
