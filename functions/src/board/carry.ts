@@ -21,7 +21,10 @@ const EVENTS_AT_ONCE = 1000;
 
 const settledBy = (now: Millis) => Timestamp.fromMillis(now - SETTLED_AFTER);
 
-function withoutOldWeeks(totals: CarriedBoard['totals'], now: Millis): CarriedBoard['totals'] {
+export function withoutOldWeeks(
+  totals: CarriedBoard['totals'],
+  now: Millis,
+): CarriedBoard['totals'] {
   const oldest = dayOf(now - WEEKS_KEPT_FOR, { name: 'UTC', offsets: [] });
   return Object.fromEntries(
     Object.entries(totals).map(([studentId, { allTime, weeks }]) => {
