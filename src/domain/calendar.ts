@@ -18,6 +18,8 @@ export function addDays(day: DayKey, days: number): DayKey {
 }
 
 export function daysBetween(from: DayKey, to: DayKey): number {
+  // Streaks call this for every active day, so avoid `Date.parse` within a month.
+  if (monthOf(from) === monthOf(to)) return Number(to.slice(8)) - Number(from.slice(8));
   return (utcMidnight(to) - utcMidnight(from)) / DAY;
 }
 

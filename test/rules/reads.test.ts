@@ -43,6 +43,7 @@ function samples({ teacher, student, batch, tasks, attempt }) {
     'batchReads.enrollment': [BOTH, b, s],
     'batchReads.calendar': [TEACHER, b, '2000-01', '2100-01'],
     'batchReads.month': [TEACHER, b, '2027-01'],
+    'batchReads.monthRange': [TEACHER, b, '2026-01', '2026-11'],
     'batchReads.studentMonthsFrom': [TEACHER, b, s, '2000-01'],
     'batchReads.latestAttempts': [BOTH, t, s, 10],
     'masteryReads.ofBatch': [TEACHER, b],

@@ -39,12 +39,23 @@ export const batchReads = {
     }),
 
   /** One document for each student with work in that month. */
-  month: (batchId: string, month: MonthKey, store?: 'never') =>
+  month: (batchId: string, month: MonthKey) =>
     queryRead<StudentMonth>(`month/${batchId}/${month}`, {
       path: `batches/${batchId}/months`,
       where: [['month', '==', month]],
       batchId,
-      store,
+    }),
+
+  /** The same documents as `month`, from `from` to `to` inclusive. Too large to persist. */
+  monthRange: (batchId: string, from: MonthKey, to: MonthKey) =>
+    queryRead<StudentMonth>(`monthRange/${batchId}/${from}/${to}`, {
+      path: `batches/${batchId}/months`,
+      where: [
+        ['month', '>=', from],
+        ['month', '<=', to],
+      ],
+      batchId,
+      store: 'never',
     }),
 
   studentMonthsFrom: (batchId: string, studentId: string, from: MonthKey) =>

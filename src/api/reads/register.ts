@@ -16,7 +16,14 @@ export const calendarFor = (batchId: string, from: DayKey) =>
 export function monthsFor(batchId: string, range: DayRange, tasks: CalendarEntry[], today: DayKey) {
   const storedFrom = monthOf(lastDays(USUAL_DAYS, today).from);
   const months = new Set([...monthsOf(range), ...tasks.map(({ dueDay }) => monthOf(dueDay))]);
-  return [...months].map((month) =>
-    batchReads.month(batchId, month, month < storedFrom ? 'never' : undefined),
-  );
+  const recentReads = [...months]
+    .filter((month) => month >= storedFrom)
+    .map((month) => batchReads.month(batchId, month));
+
+  // Older months share one query, because the SDK checks each document against every open query.
+  const olderMonths = [...months].filter((month) => month < storedFrom).sort();
+  const [first, last] = [olderMonths[0], olderMonths.at(-1)];
+  return first && last
+    ? [batchReads.monthRange(batchId, first, last), ...recentReads]
+    : recentReads;
 }
