@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { memo } from 'react';
 import { BarChart, LineChart } from 'react-native-chart-kit/v2';
 
 import { DASH } from '../../domain/format';
@@ -9,7 +11,7 @@ import type { Plot } from './plot';
 const FEW_BARS = 6;
 
 /** The only file that imports the chart library, which is loaded when a chart is first shown. */
-export function Drawing({ kind, points, format, hue, max, width, height, summary }: Plot) {
+function PlotDrawing({ kind, points, format, hue, max, width, height, summary }: Plot) {
   const { colors, hues } = useTheme();
   const pointAt = (place: unknown) => points[Number(String(place).slice(1))];
   const shared = {
@@ -66,3 +68,6 @@ export function Drawing({ kind, points, format, hue, max, width, height, summary
     />
   );
 }
+
+/** Callers rebuild `points` on every render, and laying out a chart costs far more than comparing. */
+export const Drawing = memo(PlotDrawing, isEqual);
