@@ -1,0 +1,17 @@
+import { buildersFor } from '../../dev/builders';
+import { auth, db } from '../support/backend';
+import { expect, test } from '../support/browser/fixtures';
+import { press } from '../support/browser/phone';
+
+const builders = buildersFor({ db, auth });
+
+test("a failed download of the teacher's screens can be retried", async ({ deviceOf }) => {
+  const page = await deviceOf(await builders.teacher());
+  await page.route(/TeacherNavigator.*\.js/, (route) => route.abort('internetdisconnected'));
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await expect(page.getByRole('tab', { name: 'Batches' })).toBeVisible();
+});
