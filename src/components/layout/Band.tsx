@@ -9,7 +9,6 @@ import { Chip, type ChipProps } from '../Chip';
 import { Mark } from '../Mark';
 import { Text } from '../Text';
 import { themedStyles } from '../theme/themedStyles';
-import { BandPill, type BandPillProps } from './BandPill';
 import { Gutter } from './Gutter';
 import { Row, Stack } from './Stack';
 
@@ -20,7 +19,8 @@ export interface BandProps {
   onBack?: () => void;
   /** Turns the back arrow into a cross with this name, for a screen that is left, not returned from. */
   closeLabel?: string;
-  pill?: BandPillProps;
+  /** An element that renders a `BandPill`, so that it can update without re-rendering the page. */
+  pill?: ReactNode;
   actions?: IconButtonProps[];
   /** A card that overhangs the band. */
   hero?: ReactNode;
@@ -94,7 +94,7 @@ function Back({ onBack, closeLabel }: BandProps) {
 function Controls({ pill, actions }: BandProps) {
   return (
     <Row>
-      {pill && <BandPill {...pill} />}
+      {pill}
       {actions?.map((action) => (
         <IconButton key={action.icon} variant="glass" {...action} />
       ))}

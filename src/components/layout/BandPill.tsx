@@ -1,39 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import { brandColors, radius, sizes, space } from '../../config/tokens';
+import { brandColors, radius, space } from '../../config/tokens';
 import { Icon, type IconName } from '../Icon';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 
-export interface BandPillProps {
+interface Props {
   text: string;
-  icon?: IconName;
-  /** What a screen reader says in place of the text. */
-  label?: string;
+  icon: IconName;
+  /** The accessibility label, which replaces `text` for a screen reader. */
+  label: string;
   /** Turns the pill amber. */
-  urgent?: boolean;
-  role?: 'timer';
-  onPress?: () => void;
+  urgent: boolean;
 }
 
-export function BandPill({ text, icon, label = text, urgent, role, onPress }: BandPillProps) {
+export function BandPill({ text, icon, label, urgent }: Props) {
   const tone = urgent ? 'onAccent' : 'onBrand';
-  const look = [styles.pill, urgent && styles.urgent];
-  const body = (
-    <>
-      {icon && <Icon name={icon} size={16} tone={tone} />}
+  return (
+    <View accessible role="timer" aria-label={label} style={[styles.pill, urgent && styles.urgent]}>
+      <Icon name={icon} size={16} tone={tone} />
       <Text variant="strong" tone={tone} tabular numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {text}
       </Text>
-    </>
-  );
-  return onPress ? (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[look, styles.target]}>
-      {body}
-    </Touchable>
-  ) : (
-    <View accessible role={role ?? 'group'} aria-label={label} style={look}>
-      {body}
     </View>
   );
 }
@@ -49,5 +36,4 @@ const styles = StyleSheet.create({
     backgroundColor: brandColors.glass,
   },
   urgent: { backgroundColor: brandColors.accent },
-  target: { minHeight: sizes.target },
 });

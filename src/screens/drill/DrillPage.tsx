@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Page } from '../../components/layout/Page';
-import { useAnnouncement } from '../../components/useAnnouncement';
-import { SECOND } from '../../domain/calendar';
-import { isSprint, remainingMs, type DrillSetup } from '../../domain/drill/run';
-import { formatClock, formatDuration } from '../../domain/format';
+import { isSprint, type DrillSetup } from '../../domain/drill/run';
 import { sectionOf } from '../../domain/questions/sections';
+import { Countdown } from './Countdown';
 import { useBest } from './useBest';
-import { useRun } from './useRun';
-
-const HURRY_SEC = 10;
 
 function subtitleOf(drill: DrillSetup, current: number, best: number | null): string {
   const { title, plan } = drill;
@@ -25,13 +20,9 @@ interface Props {
   children: ReactNode;
 }
 
-/** The header and its countdown, which ticks without redrawing the children. */
 export function DrillPage({ drill, current, onLeave, children }: Props) {
   // Fetched for every drill, so that Result knows at once whether the best was beaten.
   const best = useBest(drill);
-  const seconds = useRun((run) => Math.ceil(remainingMs(run) / SECOND)) ?? Infinity;
-  const urgent = seconds <= HURRY_SEC;
-  useAnnouncement(seconds === HURRY_SEC ? `${HURRY_SEC} seconds left` : null);
 
   return (
     <Page
@@ -40,17 +31,7 @@ export function DrillPage({ drill, current, onLeave, children }: Props) {
       subtitle={subtitleOf(drill, current, best)}
       onBack={onLeave}
       closeLabel="Leave"
-      pill={
-        seconds === Infinity
-          ? undefined
-          : {
-              role: 'timer',
-              icon: 'timer-outline',
-              text: formatClock(seconds),
-              label: `${formatDuration(seconds)} left`,
-              urgent,
-            }
-      }
+      pill={drill.plan.timeLimitSec !== null && <Countdown />}
     >
       {children}
     </Page>

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLayout } from '../../../components/theme/useLayout';
 import { space } from '../../../config/tokens';
-import { Key, KEY_GAP } from './Key';
+import { KEY_GAP } from './Key';
+import { KeyRow } from './KeyRow';
 import { phoneRows, shortRows, type PadKey } from './keys';
 import { usePadTouches } from './usePadTouches';
 
@@ -49,7 +50,6 @@ export function Keypad({ children, lines, nextLabel, onKey }: Props) {
   );
   const release = useCallback(() => setHeld(null), []);
   const touches = usePadTouches(pad, rows, press, release);
-  const names = { erase: 'Delete', next: nextLabel };
 
   return (
     <View {...touches} collapsable={false} style={[styles.surface, beside && styles.row]}>
@@ -62,18 +62,14 @@ export function Keypad({ children, lines, nextLabel, onKey }: Props) {
         style={[styles.pad, beside ? styles.beside : styles.under]}
       >
         {rows.map((keys) => (
-          <View key={keys[0]} style={styles.row}>
-            {keys.map((key) => (
-              <Key
-                key={key}
-                value={key}
-                label={typeof key === 'number' ? String(key) : names[key]}
-                height={keyHeight}
-                held={key === held}
-                onKey={onKey}
-              />
-            ))}
-          </View>
+          <KeyRow
+            key={keys[0]}
+            keys={keys}
+            heldKey={keys.find((key) => key === held)}
+            keyHeight={keyHeight}
+            nextLabel={nextLabel}
+            onKey={onKey}
+          />
         ))}
       </View>
     </View>
