@@ -22,8 +22,7 @@ export function meanOf(figures: readonly (number | null)[]): number | null {
   return known.length > 0 ? sumOf(known) / known.length : null;
 }
 
-/** Of the population. */
-export function varianceOf(values: readonly number[]): number {
+export function getPopulationVariance(values: readonly number[]): number {
   const mean = sumOf(values) / values.length;
   return sumOf(values.map((value) => (value - mean) ** 2)) / values.length;
 }
@@ -51,7 +50,7 @@ export function consistencyOf(lines: readonly AttemptLine[]): number | null {
   const percents = lines.slice(-RECENT_ATTEMPTS).map((line) => 100 * (accuracyOf(line) ?? 0));
   if (percents.length < 2) return null;
   // Percentages deviate by 50 at most, so this needs no floor.
-  return 100 - Math.sqrt(varianceOf(percents));
+  return 100 - Math.sqrt(getPopulationVariance(percents));
 }
 
 export const trendOf = (lines: readonly AttemptLine[], range: DayRange, step: Step) =>

@@ -1,7 +1,7 @@
 import { formatPace, formatPercent } from '../format';
 import type { AttemptLine } from '../model/attempt';
 import { sumOf } from '../questions/numbers';
-import { figuresOf, varianceOf } from './attempts';
+import { figuresOf, getPopulationVariance } from './attempts';
 
 const FEWEST_ATTEMPTS = 4;
 const POINTS_MORE_ACCURATE = 5;
@@ -16,30 +16,34 @@ export interface Gain {
   size: number;
 }
 
-/** A figure over the earlier and the later half of the attempts. `clear`: the gap is not just luck. */
+/** Computes `figure` for each half of `lines`, and tests the difference against `STANDARD_ERRORS`. */
 function compareHalves(lines: readonly AttemptLine[], figure: 'accuracy' | 'msPerQuestion') {
   const size = Math.floor(lines.length / 2);
   const halves = [lines.slice(0, size), lines.slice(-size)];
-  const valueOf = (some: AttemptLine[]) => figuresOf(some)[figure] ?? 0;
-  const [before = 0, after = 0] = halves.map(valueOf);
-  const spread = sumOf(halves.map((half) => varianceOf(half.map((line) => valueOf([line])))));
-  const clear =
+  const computeFigure = (sample: AttemptLine[]) => figuresOf(sample)[figure] ?? 0;
+  const [before = 0, after = 0] = halves.map(computeFigure);
+  const varianceSum = sumOf(
+    halves.map((half) => getPopulationVariance(half.map((line) => computeFigure([line])))),
+  );
+  const isSignificant =
     lines.length >= FEWEST_ATTEMPTS &&
-    Math.abs(after - before) > STANDARD_ERRORS * Math.sqrt(spread / (size - 1));
-  return { before, after, clear };
+    Math.abs(after - before) > STANDARD_ERRORS * Math.sqrt(varianceSum / (size - 1));
+  return { before, after, isSignificant };
 }
 
 /** How a student has got better over some attempts, oldest first, if they have. */
 export function gainOf(lines: readonly AttemptLine[]): Gain | null {
-  const { clear: accuracyMoved, ...accuracy } = compareHalves(lines, 'accuracy');
+  const { isSignificant: accuracyMoved, ...accuracy } = compareHalves(lines, 'accuracy');
   const points = Math.round(100 * (accuracy.after - accuracy.before));
   if (accuracyMoved && points >= POINTS_MORE_ACCURATE) {
     return { in: 'accuracy', ...accuracy, size: points };
   }
   const paced = lines.filter(({ reached }) => reached > 0);
-  const { clear, ...pace } = compareHalves(paced, 'msPerQuestion');
+  const { isSignificant, ...pace } = compareHalves(paced, 'msPerQuestion');
   const size = Math.round(100 * (1 - pace.after / pace.before));
-  return clear && points >= 0 && size >= PERCENT_FASTER ? { in: 'pace', ...pace, size } : null;
+  return isSignificant && points >= 0 && size >= PERCENT_FASTER
+    ? { in: 'pace', ...pace, size }
+    : null;
 }
 
 export function describeGain(gain: Gain): string {
