@@ -37,7 +37,6 @@ function NativeModal({ label, onClose, children }: Props) {
 /** UIKit dismisses a modal asynchronously, and an unmounted `Modal` emits no `onDismiss`. */
 const MODAL_DISMISS_DELAY_MS = 50;
 
-const InsideModalContext = createContext(false);
 let presentedModalCount = 0;
 
 /** UIKit presents one modal at a time, so a modal that replaces another mounts after a delay. */
@@ -56,11 +55,7 @@ function IosModal(props: Props) {
   }, [isDeferred]);
 
   if (isDeferred) return null;
-  return (
-    <InsideModalContext value>
-      <NativeModal {...props} />
-    </InsideModalContext>
-  );
+  return <NativeModal {...props} />;
 }
 
 /** If nested modals unmount together, UIKit dismisses only the inner one, so this uses no `Modal`. */
@@ -77,7 +72,7 @@ function IosNestedOverlay({ children }: Props) {
 
 /** Renders `children` above the window. On iOS, an overlay above another must be its descendant. */
 export function OverlayHost(props: Props) {
-  const isInsideModal = use(InsideModalContext);
+  const isInsideModal = use(SetParentCoveredContext) !== null;
   if (Platform.OS !== 'ios') return <NativeModal {...props} />;
   return isInsideModal ? <IosNestedOverlay {...props} /> : <IosModal {...props} />;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { FlatList } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Choice } from '../../../components/forms/Choice';
 import { FilterPills } from '../../../components/forms/FilterPills';
 import { SearchField } from '../../../components/forms/SearchField';
 import { ListPage } from '../../../components/layout/ListPage';
+import { useKeyboardVisible } from '../../../components/layout/useKeyboardVisible';
 import { MINUTE } from '../../../domain/calendar';
 import type { RosterOrder } from '../../../domain/figures/roster';
 import type { Batch } from '../../../domain/model/batch';
@@ -18,7 +20,6 @@ import { ArchivedNotice } from './Archiving';
 import { BatchShortcuts } from './BatchShortcuts';
 import { JoinCodeCard } from './JoinCodeCard';
 import { RosterRow } from './RosterRow';
-import { useKeyboardVisibility } from './useKeyboardVisibility';
 import { useRoster } from './useRoster';
 import { describeLevel } from './wording';
 
@@ -57,7 +58,7 @@ function BatchDetail({ batch, navigation: { navigate, popTo, goBack } }: Props) 
   const roster = view === 'roster' ? students : undefined;
 
   // With the keyboard open, the join code and shortcuts would push search results behind it.
-  const isKeyboardVisible = useKeyboardVisibility();
+  const isKeyboardVisible = useKeyboardVisible(useIsFocused());
   const showsBatchActions = !batch.archived && !isKeyboardVisible;
   const listRef = useRef<FlatList>(null);
   useEffect(() => {
