@@ -1,6 +1,6 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { createMetroConfig } = require('./scripts/metroConfig');
 
-const config = getDefaultConfig(__dirname);
+const config = createMetroConfig(__dirname);
 
 // Metro caches files with these values already written in. Unless they are part of its key, a build
 // for one Firebase project silently keeps the settings of the build before it.

@@ -1,7 +1,8 @@
-const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = getDefaultConfig(__dirname);
+const { createMetroConfig } = require('../scripts/metroConfig');
+
+const config = createMetroConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 
 module.exports = config;

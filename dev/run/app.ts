@@ -48,6 +48,7 @@ const sources = [
   'app.json',
   'assets',
   'package-lock.json',
+  'scripts/metroConfig.js',
   'src',
   'dev/app',
   'dev/app.config.js',

@@ -3,22 +3,28 @@ import { useEffect, useState } from 'react';
 import { asFailure, Failure } from '../../api/failure';
 import { acquireInstanceLock } from '../../api/instanceLock';
 import type { Services } from '../../api/services';
+import { createLazyModuleHook } from '../../components/lazyModule';
 import { HouseholdContext } from '../../store/hooks';
 import { openHousehold, type Household } from '../../store/household';
 import { CrashGuard } from './CrashGuard';
 import { deferConnections } from './deferConnections';
 import { Halt } from './Halt';
-import { Root } from './Root';
 
-/** Opens the device's sealed storage behind the splash screen, and then shows the app. */
+const useRootModule = createLazyModuleHook(() => import('./Root'));
+
+/** Opens the device's storage and loads the screens in parallel, behind the splash screen. */
 export function Launch({ services }: { services: Services }) {
   const [{ deferredServices, connectAfterPaint }] = useState(() => deferConnections(services));
   const [opened, setOpened] = useState<Household | Failure>();
+  const { loadedModule, hasFailed, retry: retryImport } = useRootModule();
 
   useEffect(() => {
-    if (opened) connectAfterPaint();
-    else void openHousehold(deferredServices).catch(asFailure).then(setOpened);
-  }, [opened, deferredServices, connectAfterPaint]);
+    if (!opened) void openHousehold(deferredServices).catch(asFailure).then(setOpened);
+  }, [opened, deferredServices]);
+
+  useEffect(() => {
+    if (opened && loadedModule) connectAfterPaint();
+  }, [opened, loadedModule, connectAfterPaint]);
 
   useEffect(() => {
     if (!opened || opened instanceof Failure) return;
@@ -37,10 +43,20 @@ export function Launch({ services }: { services: Services }) {
     const retry = { label, onPress: () => setOpened(undefined) };
     return <Halt title={title} message={opened.message} actions={[retry]} />;
   }
+  if (hasFailed) {
+    return (
+      <Halt
+        title="Sumbeam cannot start"
+        message="Part of the app did not download. Connect to the internet to get it."
+        actions={[{ label: 'Try again', onPress: retryImport }]}
+      />
+    );
+  }
+  if (!loadedModule) return null;
   return (
     <HouseholdContext value={opened}>
       <CrashGuard onReset={opened.startAfresh}>
-        <Root />
+        <loadedModule.Root />
       </CrashGuard>
     </HouseholdContext>
   );
