@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { commonReads } from '../../api/reads/common';
-import { dayOf, weekOf } from '../../domain/calendar';
+import { dayOf, HOUR, weekOf } from '../../domain/calendar';
 import { rankBoard, type BoardRow } from '../../domain/scoring/board';
 import { derived, useLive, type Live } from './useLive';
 import { useNow } from './useNow';
@@ -13,8 +13,11 @@ export function useBoard(batchId: string | undefined, span: BoardSpan): Live<Boa
   const now = useNow();
   const batch = useLive(batchId ? commonReads.batch(batchId) : null);
   const carried = useLive(batchId ? commonReads.carriedBoard(batchId) : null);
+  // A stale `through` would download events that the server has since added to the totals.
+  const isCarriedStale = carried.status !== 'live' && now - (carried.updatedAt ?? 0) > HOUR;
   const events = useLive(
     batchId && carried.data ? commonReads.pointEventsAfter(batchId, carried.data.through) : null,
+    { isPaused: isCarriedStale },
   );
 
   const thisWeek = batch.data ? weekOf(dayOf(now, batch.data.zone)) : undefined;

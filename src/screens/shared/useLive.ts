@@ -51,10 +51,15 @@ export function useCachedResults<Data>(reads: Read<Data>[]): Data[] | undefined 
   }, shallowEqual);
 }
 
+interface LiveOptions {
+  /** Returns the cached data without listening. */
+  isPaused?: boolean;
+}
+
 /** Listens to reads of one kind while the screen is in view. `data` waits for all of them. */
-export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
+export function useLiveEach<Data>(reads: Read<Data>[], options?: LiveOptions): Live<Data[]> {
   const { hold } = useSession();
-  const serializedReads = JSON.stringify(reads);
+  const serializedReads = JSON.stringify(options?.isPaused ? [] : reads);
 
   useFocusEffect(
     useCallback(() => {
@@ -68,8 +73,8 @@ export function useLiveEach<Data>(reads: Read<Data>[]): Live<Data[]> {
 }
 
 /** Listens to one read while the screen is in view. With null it reads nothing. */
-export function useLive<Data>(read: Read<Data> | null): Live<Data> {
-  const each = useLiveEach(read ? [read] : []);
+export function useLive<Data>(read: Read<Data> | null, options?: LiveOptions): Live<Data> {
+  const each = useLiveEach(read ? [read] : [], options);
   return { ...each, data: each.data?.[0] };
 }
 

@@ -37,6 +37,8 @@ export function createServer(documents = {}) {
     online: true,
     refused: [],
     calls: [],
+    /** Every read that a device has started to listen to. */
+    watchedReads: [],
     replies: { serverTime: () => ({ now: Date.now() }) },
     /** Changes `online` or `refused`, and tells the listeners. */
     become(state) {
@@ -65,6 +67,7 @@ export function createServer(documents = {}) {
         },
         get: async (read) => resultOf(read),
         watch(read, observer) {
+          server.watchedReads.push(read);
           function tell() {
             if (!server.online) return observer.onInterrupted();
             let result;
