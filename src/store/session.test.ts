@@ -35,8 +35,11 @@ test('an inactive session caches the progress that its uploads produce', async (
   const [user, task] = [server.documents['users/s1'], server.documents['assignments/a']];
   const best = { attemptId: 'x', correct: 7, total: 10 };
   server.put({
-    'users/s1': { ...user, progress: { ...user.progress, activeDays: ['2027-01-04'] } },
-    'assignments/a/results/s1': { taskId: 'a', studentId: 's1', dueAt: task.dueAt, best },
+    'users/s1': {
+      ...user,
+      progress: { ...user.progress, activeDays: ['2027-01-04'] },
+      recentResults: [{ taskId: 'a', dueAt: task.dueAt, best }],
+    },
   });
   server.become({ online: true });
   phone.wake();

@@ -9,13 +9,19 @@ import { observe } from './observe';
 import { createPersistence } from './persistence';
 import { loadUploads, sendWaiting } from './queue';
 import { retrying } from './retrying';
-import { connectionChanged, readServerClock, selectOffline, userReceived } from './slices/account';
+import {
+  connectionChanged,
+  fetchUser,
+  readServerClock,
+  selectOffline,
+  userReceived,
+} from './slices/account';
 import { reopenDrill } from './slices/drill';
 import { resultOf } from './slices/reads';
 import { selectWaiting } from './slices/uploads';
 import { createAccountStore, type AccountStore } from './store';
 import { followHomework } from './student/follow';
-import { fetchProgress, refreshDownloads } from './student/homework';
+import { refreshDownloads } from './student/homework';
 import { savePushToken } from './student/reminding';
 import type { Tools } from './tools';
 
@@ -96,7 +102,8 @@ export async function openSession(setting: Setting): Promise<Session> {
   const sending = retrying(async () => {
     isProgressStale ||= selectWaiting(store.getState()).length > 0;
     await store.dispatch(sendWaiting());
-    if (isProgressStale && !attended) await store.dispatch(fetchProgress());
+    // An inactive session has no listener to deliver the progress that its uploads produce.
+    if (isProgressStale && !attended) await store.dispatch(fetchUser());
     isProgressStale = false;
   });
   const fetching = retrying(async () => {

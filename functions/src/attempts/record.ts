@@ -1,6 +1,7 @@
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
 import { dayOf, weekOf } from '../../../src/domain/calendar';
+import type { ResultSummary } from '../../../src/domain/model/attempt';
 import type { Batch } from '../../../src/domain/model/batch';
 import type { Activity } from '../../../src/domain/model/rollup';
 import { milestonesOf, withAttempt } from '../../../src/domain/scoring/rollups';
@@ -10,16 +11,21 @@ import { boardShare } from './boardShare';
 import type { Marked } from './marked';
 import { fileDone, fileLine } from './months';
 import type { Place } from './placement';
+import { upsertResult } from './recentResults';
 
 export function recordForStudent(
   db: Firestore,
   tx: Transaction,
   { attempt, assigned, after }: Marked,
+  previousResults: ResultSummary[],
 ): void {
   const at = refs(db);
   const { studentId } = attempt;
+  const recentResults = assigned
+    ? upsertResult(previousResults, assigned.result, attempt.receivedAt)
+    : previousResults;
   tx.create(at.attempt(attempt.id), attempt);
-  tx.update(at.user(studentId), { progress: after.progress });
+  tx.update(at.user(studentId), { progress: after.progress, recentResults });
   if (after.best) tx.set(at.bests(studentId).doc(settingsKey(attempt)), after.best);
   if (assigned) tx.set(at.result(assigned.task.id, studentId), assigned.result);
   for (const code of attempt.award.badges) {

@@ -10,6 +10,7 @@ import { Refused } from '../core/refused';
 import { admitPractice, admitTask, type Upload } from './admit';
 import { markAttempt } from './marked';
 import { recordMastery } from './mastery';
+import { loadRecentResults } from './recentResults';
 import { recordForStudent, recordInBatch, recordMilestones } from './record';
 
 /**
@@ -57,14 +58,15 @@ async function submit(context: CallContext, tx: Transaction, upload: Upload): Pr
   const bestRef = at.bests(uid).doc(settingsKey(admitted.work));
   const batchIds = admitted.places.map(({ batchId }) => batchId);
   const masteryRefs = [at.ownMastery(uid), ...batchIds.map((id) => at.batchMastery(id, uid))];
-  const [rollups, batches] = await Promise.all([
+  const [rollups, batches, recentResults] = await Promise.all([
     readTogether(tx, [bestRef, ...masteryRefs, ...batchIds.map((id) => at.enrollment(id, uid))]),
     readTogether(db, batchIds.map(at.batch)),
+    loadRecentResults(context, student),
   ]);
 
   const before = { result: result ?? null, best: rollups(bestRef) ?? null };
   const marked = markAttempt(admitted, student, before, now);
-  recordForStudent(db, tx, marked);
+  recordForStudent(db, tx, marked, recentResults);
   recordMastery(
     tx,
     marked.attempt,

@@ -74,6 +74,7 @@ function newStudent({ now }: Context, login: Login, { zone }: Batch): Student {
     memberships: [],
     zone,
     progress: noProgress,
+    recentResults: [],
     validAfter: 0,
     createdAt: now,
     fcmToken: null,

@@ -99,3 +99,8 @@ export interface TaskResult {
     missed: number[];
   };
 }
+
+/** The fields of a `TaskResult` that the student's device uses. */
+export interface ResultSummary extends Pick<TaskResult, 'taskId' | 'dueAt' | 'late' | 'improved'> {
+  best: Pick<TaskResult['best'], 'attemptId' | 'correct' | 'total'>;
+}

@@ -1,4 +1,4 @@
-import type { AttemptLine } from './attempt';
+import type { AttemptLine, ResultSummary } from './attempt';
 import type { Badges } from './score';
 import type { DayKey, Millis, Zone } from './time';
 
@@ -58,6 +58,11 @@ export interface Student extends Person {
   /** The zone of the batch joined last, which the streak follows. */
   zone: Zone;
   progress: Progress;
+  /**
+   * The results of the tasks that Home lists, so that it need not read a document for each. If it is
+   * absent, Home queries `results` until the next `submitAttempt` fills it in.
+   */
+  recentResults?: ResultSummary[];
 }
 
 /** `users/{uid}` */

@@ -34,6 +34,9 @@ export const account = createSlice({
 
 export const { userReceived, connectionChanged } = account.actions;
 
+export const selectStudent = ({ account: { user } }: RootState) =>
+  user?.role === 'student' ? user : null;
+
 export const selectOffline = (state: RootState) => state.account.offline;
 
 export const selectIsClockSynced = (state: RootState) => state.account.lastServerTime > 0;

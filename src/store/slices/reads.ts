@@ -44,21 +44,16 @@ function leaveLive({ entries, statuses }: ReadsState, key: string, at: Millis) {
 
 type ResultAction = PayloadAction<{ read: Read<unknown>; data: unknown; at: Millis }>;
 
-function storeResult({ entries }: ReadsState, { payload: { read, data, at } }: ResultAction) {
-  const { key, batchId, store } = read;
-  // Frozen here at the top, so that Immer does not walk a year of roll-ups to do it.
-  entries[key] = { data: Object.freeze(data), updatedAt: at, batchId, store };
-}
-
 /** The server's last answer to each read, by the read's key. */
 export const reads = createSlice({
   name: 'reads',
   initialState,
   reducers: {
-    resultFetched: storeResult,
-    resultReceived(state, action: ResultAction) {
-      storeResult(state, action);
-      state.statuses[action.payload.read.key] = 'live';
+    resultReceived(state, { payload: { read, data, at } }: ResultAction) {
+      const { key, batchId, store } = read;
+      // Frozen here at the top, so that Immer does not walk a year of roll-ups to do it.
+      state.entries[key] = { data: Object.freeze(data), updatedAt: at, batchId, store };
+      state.statuses[key] = 'live';
     },
     statusChanged(
       state,
@@ -83,7 +78,7 @@ export const reads = createSlice({
     }),
 });
 
-export const { resultFetched, resultReceived, statusChanged, readReleased } = reads.actions;
+export const { resultReceived, statusChanged, readReleased } = reads.actions;
 
 export const resultOf = <Result>(entries: Entries, read: Read<Result>) =>
   entries[read.key]?.data as Result | undefined;

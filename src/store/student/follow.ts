@@ -1,13 +1,12 @@
 import { commonReads } from '../../api/reads/common';
 import { MINUTE } from '../../domain/calendar';
 import { earliestDueShown } from '../../domain/homework/homework';
-import type { Millis } from '../../domain/model/time';
 import type { Listeners } from '../listeners';
 import { observe } from '../observe';
-import { fetchUser, selectIsClockSynced, trueNow } from '../slices/account';
+import { fetchUser, selectIsClockSynced, selectStudent, trueNow } from '../slices/account';
 import type { AccountStore, RootState } from '../store';
 import type { Tools } from '../tools';
-import { selectHomework, selectHomeworkIsLive, homeworkReadsOf } from './homework';
+import { selectHomework, selectHomeworkIsLive, getHomeworkReads } from './homework';
 import { refreshReminders, registerForPush } from './reminding';
 
 /** Past this, `setTimeout` overflows and fires at once. */
@@ -17,20 +16,21 @@ const selectHasRefusedRead = ({ reads }: RootState) =>
   Object.values(reads.statuses).includes('refused');
 
 /** While a student is at the device, keeps their tasks, downloads and reminders up to date. */
-export function followHomework(
-  store: AccountStore,
-  listeners: Listeners,
-  { uid, fetchMissing }: Tools,
-) {
+export function followHomework(store: AccountStore, listeners: Listeners, { fetchMissing }: Tools) {
   const { dispatch } = store;
   let releases: (() => void)[] = [];
   let nextOpening: ReturnType<typeof setTimeout> | undefined;
 
-  function listenTo([dueFrom, ...batchIds]: readonly [Millis, ...string[]]) {
+  const getDueFrom = () => earliestDueShown(dispatch(trueNow()));
+
+  /** Holds the new reads before releasing the old, so that an unchanged read keeps its listener. */
+  function updateListeners() {
+    const student = selectStudent(store.getState());
+    if (!student) return;
     const earlier = releases;
     releases = [
-      ...homeworkReadsOf({ id: uid, batchIds }, dueFrom),
-      ...batchIds.map(commonReads.batch),
+      ...getHomeworkReads(student, getDueFrom()),
+      ...student.batchIds.map(commonReads.batch),
     ].map(listeners.hold);
     earlier.forEach((release) => release());
   }
@@ -53,11 +53,7 @@ export function followHomework(
 
   // The first two selectors depend on `clockError`, which changes when `serverTime` responds.
   const stops = [
-    observe(
-      store,
-      ({ account }) => [earliestDueShown(dispatch(trueNow())), ...(account.user?.batchIds ?? [])],
-      listenTo,
-    ),
+    observe(store, (state) => [getDueFrom(), selectStudent(state)], updateListeners),
     observe(
       store,
       (state) => [

@@ -4,47 +4,47 @@ import { shallowEqual } from 'react-redux';
 import { failedWith } from '../../api/failure';
 import { homeReads } from '../../api/reads/home';
 import {
-  earliestDueShown,
   isSetFor,
   tasksToDownload,
   type Homework,
   type Outcome,
 } from '../../domain/homework/homework';
 import type { Millis } from '../../domain/model/time';
-import type { User } from '../../domain/model/user';
+import type { Student } from '../../domain/model/user';
 import { markWork } from '../../domain/scoring/marking';
-import { fetchUser, trueNow } from '../slices/account';
+import { selectStudent, trueNow } from '../slices/account';
 import { downloadsDropped, questionsOf } from '../slices/downloads';
-import { resultFetched, resultOf } from '../slices/reads';
+import { resultOf } from '../slices/reads';
 import { selectResultsOnDevice } from '../slices/results';
 import type { AppThunk, RootState } from '../store';
 
-type Pupil = Pick<User, 'id' | 'batchIds'>;
-
 /** One list for each of the student's batches, and one of the tasks set for them by name. */
-const taskListsOf = ({ id, batchIds }: Pupil, dueFrom: Millis) =>
+const taskListsOf = ({ id, batchIds }: Student, dueFrom: Millis) =>
   [...batchIds, undefined].map((batchId) => homeReads.tasks(id, batchId, dueFrom));
 
-export const homeworkReadsOf = (pupil: Pupil, dueFrom: Millis) => [
-  ...taskListsOf(pupil, dueFrom),
-  homeReads.ownResults(pupil.id, dueFrom),
+export const getHomeworkReads = (student: Student, dueFrom: Millis) => [
+  ...taskListsOf(student, dueFrom),
+  ...(student.recentResults ? [] : [homeReads.ownResults(student.id, dueFrom)]),
 ];
 
 /** A read's key does not depend on its date bound. */
 const ANY_TIME = 0;
 
-const selectUser = (state: RootState) => state.account.user;
 const selectEntries = (state: RootState) => state.reads.entries;
 
 const selectTaskLists = createSelector(
-  [selectUser, selectEntries],
-  (user, entries) =>
-    (user ? taskListsOf(user, ANY_TIME) : []).map((read) => resultOf(entries, read)),
+  [selectStudent, selectEntries],
+  (student, entries) =>
+    (student ? taskListsOf(student, ANY_TIME) : []).map((read) => resultOf(entries, read)),
   { memoizeOptions: { resultEqualityCheck: shallowEqual } },
 );
 
-export const selectTaskResults = createSelector([selectUser, selectEntries], (user, entries) =>
-  user ? resultOf(entries, homeReads.ownResults(user.id, ANY_TIME)) : undefined,
+export const selectTaskResults = createSelector(
+  [selectStudent, selectEntries],
+  (student, entries) => {
+    if (!student) return undefined;
+    return student.recentResults ?? resultOf(entries, homeReads.ownResults(student.id, ANY_TIME));
+  },
 );
 
 const selectOutcomes = createSelector(
@@ -73,19 +73,19 @@ const selectOutcomes = createSelector(
 /** The student's tasks by due date. Undefined until some list of them is known. */
 export const selectHomework = createSelector(
   [
-    selectUser,
+    selectStudent,
     selectTaskLists,
     selectTaskResults,
     selectOutcomes,
     (state: RootState) => state.downloads.byTask,
   ],
-  (user, lists, results, outcomes, downloaded): Homework[] | undefined => {
-    if (user?.role !== 'student' || !results || !lists.some(Boolean)) return undefined;
+  (student, lists, results, outcomes, downloaded): Homework[] | undefined => {
+    if (!student || !results || !lists.some(Boolean)) return undefined;
     const tasks = new Map(
       lists.flatMap((list = []) => list.map((task) => [task.id, task] as const)),
     );
     return [...tasks.values()]
-      .filter((task) => isSetFor(user, task))
+      .filter((task) => isSetFor(student, task))
       .sort((a, b) => a.dueAt - b.dueAt || a.createdAt - b.createdAt)
       .map((task) => ({
         task,
@@ -95,22 +95,13 @@ export const selectHomework = createSelector(
   },
 );
 
-export const selectHomeworkReads = createSelector(selectUser, (user) =>
-  user ? homeworkReadsOf(user, ANY_TIME) : [],
+export const selectHomeworkReads = createSelector(selectStudent, (student) =>
+  student ? getHomeworkReads(student, ANY_TIME) : [],
 );
 
 /** Whether the homework is the server's word as of now, so that what it lacks is really gone. */
 export const selectHomeworkIsLive = (state: RootState) =>
   selectHomeworkReads(state).every(({ key }) => state.reads.statuses[key] === 'live');
-
-/** Refreshes the cached user and task results of an inactive session, which has no listeners. */
-export const fetchProgress =
-  (): AppThunk<Promise<void>> =>
-  async (dispatch, _, { uid, get, services }) => {
-    const read = homeReads.ownResults(uid, earliestDueShown(dispatch(trueNow())));
-    const [data] = await Promise.all([get(read), dispatch(fetchUser())]);
-    dispatch(resultFetched({ read, data, at: services.now() }));
-  };
 
 /** Fetches the questions that the student may need offline, and drops those no longer needed. */
 export const refreshDownloads = (): AppThunk<Promise<void>> => async (dispatch, getState) => {

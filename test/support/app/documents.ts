@@ -17,6 +17,7 @@ const student = (id, displayName) => ({
   memberships: [{ batchId: 'b1', teacherId: 't1', joinedAt: 0, leftAt: null, movedTo: null }],
   zone,
   progress: noProgress,
+  recentResults: [],
 });
 
 /** A teacher (meera@example.com) and her batch b1, with the students riya (s1) and arjun (s2). */
