@@ -1,13 +1,15 @@
 import { read, readAll } from '../../functions/src/core/refs';
 import { resumeMoves } from '../../functions/src/history/move';
-import { HOUR } from '../../src/domain/calendar';
+import { addDays, HOUR } from '../../src/domain/calendar';
 import { db } from '../support/backend';
+import { documentsMentioning } from './support/database';
 import { classOf, docs, make, outcomeOf } from './support/school';
 import {
   activityOf,
   addBareEvents,
   boardOf,
   carry,
+  carryAndArchive,
   drill,
   eventsOf,
   pointsOn,
@@ -107,6 +109,69 @@ describe('a move', () => {
     expect([await pointsOn(batch), await pointsOn(next)]).toEqual([['Dev 14'], ['Riya 280']]);
     expect((await activityOf(next, riya)).attempts).toBe(3);
     expect(await readAll(docs.moves().where('studentId', '==', riya.uid))).toEqual([]);
+  });
+});
+
+describe('a move of archived points', () => {
+  test('transfers them to the target board', async () => {
+    const { batch, next, riya, move } = await twoBatches();
+    await carryAndArchive(batch);
+    await move(riya, batch, next);
+    expect([await pointsOn(batch), await pointsOn(next)]).toEqual([['Dev 14'], ['Riya 25']]);
+  });
+
+  test('preserves every event over a round trip', async () => {
+    const { batch, next, riya, move } = await twoBatches();
+    const expectedEvents = await eventsOf(batch);
+    await carryAndArchive(batch);
+    await move(riya, batch, next);
+    await move(riya, next, batch);
+    expect([await eventsOf(batch), await eventsOf(next)]).toEqual([expectedEvents, []]);
+  });
+
+  test.each([[['source']], [['target']], [['source', 'target']]])(
+    'counts an event of both batches once, when it is archived in %j',
+    async (archivedSides) => {
+      const { batch: source, next: target, riya, move } = await twoBatches();
+      await make.call(riya, 'joinAnotherBatch', { code: target.code }, { at: at + HOUR });
+      await drill.practice(riya, { at: at + HOUR });
+      for (const side of archivedSides) await carryAndArchive({ source, target }[side]);
+      await move(riya, source, target);
+      expect(await pointsOn(target)).toEqual(['Riya 30']);
+    },
+  );
+
+  test('resumes after an interruption between pages of archives', async () => {
+    const { batch, next, riya, move } = await twoBatches();
+    for (let weekIndex = 0; weekIndex < 70; weekIndex++) {
+      await addBareEvents(batch, riya, 1, { week: addDays('2020-01-06', 7 * weekIndex) });
+    }
+    await carryAndArchive(batch);
+    await cutShort(3, () => move(riya, batch, next));
+    expect(await readAll(docs.pointArchives(next.id))).toHaveLength(60);
+
+    await resumeMoves({ db, now: Date.now() });
+    expect(await pointsOn(next)).toEqual(['Riya 95']);
+  });
+});
+
+describe('a deletion with archived and unarchived points', () => {
+  let batch;
+  let riya;
+
+  beforeAll(async () => {
+    ({ batch, riya } = await twoBatches());
+    await carryAndArchive(batch);
+    await addBareEvents(batch, riya, 3);
+    await make.call(riya, 'deleteAccount', {});
+  });
+
+  test('keeps their sum on the board', async () => {
+    expect(await pointsOn(batch)).toEqual(['Former student 28', 'Dev 14']);
+  });
+
+  test("leaves the student's id in no path or field", async () => {
+    expect(await documentsMentioning(riya.uid)).toEqual({});
   });
 });
 

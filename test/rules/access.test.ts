@@ -1,7 +1,9 @@
 import { deleteDoc, doc, getDoc, setDoc, updateDoc } from 'firebase/firestore';
 
+import { archiveEvents } from '../../functions/src/board/archive';
 import { documentRead, queryRead } from '../../src/api/reads/read';
 import { docs } from '../functions/support/school';
+import { addBareEvents, carry } from '../functions/support/scores';
 import { db as admin } from '../support/backend';
 import { databaseOf, isAllowed, openSchool, runRead } from './support/school';
 
@@ -12,6 +14,9 @@ beforeAll(async () => {
   school = await openSchool();
   const { teacher, student, batch, tasks, attempt, draft } = school;
   const idIn = async (collection) => (await collection.limit(1).get()).docs[0].id;
+  await addBareEvents(batch, student, 1, { at: Date.UTC(2020, 0, 6) });
+  await carry(batch);
+  await archiveEvents({ db: admin, now: Date.now() }, batch.id);
   ids = {
     ...Object.fromEntries(Object.entries(tasks).map(([name, { taskId }]) => [name, taskId])),
     teacher: teacher.uid,
@@ -25,6 +30,7 @@ beforeAll(async () => {
     best: await idIn(docs.bests(student.uid)),
     month: await idIn(docs.months(batch.id)),
     event: await idIn(docs.pointEvents(batch.id)),
+    archive: await idIn(docs.pointArchives(batch.id)),
     calendar: await idIn(docs.calendar(batch.id)),
   };
 });
@@ -50,6 +56,7 @@ const readers = [
   ['batches/:batch/months/:month', teacher],
   ['batches/:batch/calendar/:calendar', teacher],
   ['batches/:batch/pointEvents/:event', batch],
+  ['batches/:batch/pointArchives/:archive', nobody],
   ['batches/:batch/board/carried', batch],
   ['series/:series', teacher],
   ['assignments/:open', batch],
@@ -116,6 +123,7 @@ describe('a query', () => {
     ['batches/:batch/months', 'studentId == :student', teacher],
     ['batches/:batch/calendar', 'month >= 2020-01', teacher],
     ['batches/:batch/pointEvents', '', batch],
+    ['batches/:batch/pointArchives', '', nobody],
     ['series', '', nobody],
     ['series', 'teacherId == :teacher', teacher],
     ['assignments', '', nobody],

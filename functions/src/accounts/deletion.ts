@@ -49,7 +49,7 @@ async function finishDeletion(context: Context, uid: string): Promise<void> {
 
 async function eraseStudent(context: Context, student: Student): Promise<void> {
   const { batch, enrollment, user, usernames } = refs(context.db);
-  await eraseHistory(context.db, student.id);
+  await eraseHistory(context, student.id);
   await strikeFromTasks(context, student.id);
   await context.db.runTransaction(async (tx) => {
     // A deletion that runs twice at once must free each seat once.

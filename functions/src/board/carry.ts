@@ -7,6 +7,7 @@ import { addEvents, isAfter } from '../../../src/domain/scoring/board';
 import type { Context } from '../core/context';
 import { inPages, throwAny } from '../core/paging';
 import { read, readAll, refs } from '../core/refs';
+import { archiveEvents } from './archive';
 
 /**
  * A server timestamp is taken when a write arrives, which is before it commits, so a young event may
@@ -64,8 +65,8 @@ export async function carryBoard({ db, now }: Pick<Context, 'db' | 'now'>, batch
 }
 
 /**
- * Carries the boards that have had events since the last run, and reads no other. A board that fails
- * holds up no other, stays right, and is tried again after its next event.
+ * Carries and archives the events of each batch that has had new ones since the last run. A batch
+ * that fails blocks no other, keeps a correct board, and is retried after its next event.
  */
 export async function carryBoards({ db, now }: Pick<Context, 'db' | 'now'>): Promise<void> {
   const at = refs(db);
@@ -86,7 +87,12 @@ export async function carryBoards({ db, now }: Pick<Context, 'db' | 'now'>): Pro
     const batchIds = new Set(docs.map((doc) => doc.data().batchId).filter((id) => !seen.has(id)));
     await inPages([...batchIds], async (batchId) => {
       seen.add(batchId);
-      await carryBoard({ db, now }, batchId).catch((error: unknown) => failures.push(error));
+      try {
+        await carryBoard({ db, now }, batchId);
+        await archiveEvents({ db, now }, batchId);
+      } catch (error) {
+        failures.push(error);
+      }
     });
     // Saved for each page, so that a backlog too long for one run still shrinks.
     await at.boardsCarried().set({ through: last.data().createdAt });

@@ -17,6 +17,7 @@ import type {
   Best,
   CarriedBoard,
   CommitTime,
+  PointArchive,
   PointEvent,
 } from '../../../src/domain/model/score';
 import type {
@@ -26,7 +27,7 @@ import type {
   Series,
   Task,
 } from '../../../src/domain/model/task';
-import type { Millis, MonthKey } from '../../../src/domain/model/time';
+import type { Millis, MonthKey, WeekKey } from '../../../src/domain/model/time';
 import type { User } from '../../../src/domain/model/user';
 import { readTogether } from './readTogether';
 
@@ -52,6 +53,8 @@ export function refs(db: Firestore) {
     months: (batchId: string) => collection<StudentMonth>(`batches/${batchId}/months`),
     pointEvents: (batchId: string) => collection<PointEvent>(`batches/${batchId}/pointEvents`),
     allPointEvents: () => db.collectionGroup('pointEvents').withConverter(holding<PointEvent>()),
+    pointArchives: (batchId: string) =>
+      collection<PointArchive>(`batches/${batchId}/pointArchives`),
     calendar: (batchId: string) => collection<CalendarMonth>(`batches/${batchId}/calendar`),
     allSeries: () => collection<Series>('series'),
     /** Drafts share this collection, so check the `status` of a task named by a device. */
@@ -81,6 +84,8 @@ export function refs(db: Firestore) {
       collection<StudentMastery>(`batches/${batchId}/mastery`).doc(uid),
     month: (batchId: string, uid: string, month: MonthKey) =>
       collections.months(batchId).doc(`${uid}_${month}`),
+    pointArchive: (batchId: string, uid: string, week: WeekKey) =>
+      collections.pointArchives(batchId).doc(`${uid}_${week}`),
     series: (seriesId: string) => collections.allSeries().doc(seriesId),
     task: (taskId: string) => collections.tasks().doc(taskId),
     questionSet: (taskId: string) =>

@@ -1,10 +1,17 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
 import { FORMER_STUDENT } from '../../../src/domain/scoring/board';
+import type { Context } from '../core/context';
 import { digest } from '../core/digest';
 import { finishAll } from '../core/paging';
 import { read, refs } from '../core/refs';
-import { boardWith, boardWithout, nextEvents } from './events';
+import {
+  addToBoard,
+  readEventPage,
+  subtractFromBoard,
+  writeEventPage,
+  type EventOwner,
+} from './events';
 
 const DELETES_AT_ONCE = 300;
 
@@ -17,32 +24,37 @@ async function deleteAll<T>(query: Query<T>): Promise<void> {
   if (docs.length === DELETES_AT_ONCE) await deleteAll(query);
 }
 
-/** Hands a page of a student's points to an alias, and tells whether it was the last. */
-function anonymisePage(db: Firestore, batchId: string, studentId: string): Promise<boolean> {
+/** Reassigns a page of `owner`'s events to an alias. Returns true if it was the last page. */
+function anonymisePage({ db, now }: Context, owner: EventOwner): Promise<boolean> {
+  const { batchId, studentId } = owner;
   const boardRef = refs(db).board(batchId);
   // The same on every run, so that a resumed deletion makes one row, and different in each batch.
   const alias = `former-${digest(batchId, studentId)}`;
   return db.runTransaction(async (tx) => {
     const before = await read(boardRef, tx);
     if (!before) return true;
-    const { docs, last } = await nextEvents(db, tx, batchId, studentId);
-    const events = docs.map((doc) => doc.data());
-    const renamed = events.map((event) => ({ ...event, studentId: alias }));
-    const board = boardWith(boardWithout(before, events), renamed);
+    const page = await readEventPage(db, tx, owner);
+    const aliasPage = {
+      ...page,
+      events: page.events.map((event) => ({ ...event, studentId: alias })),
+    };
+    const board = addToBoard(subtractFromBoard(before, page, now), aliasPage, now);
 
     // A removed student was not ranked, and does not come back as a former one.
     if (studentId in board.names) board.names[alias] = FORMER_STUDENT;
     delete board.names[studentId];
-    if (last) delete board.totals[studentId];
+    if (page.isLast) delete board.totals[studentId];
     tx.set(boardRef, board);
-    for (const { ref } of docs) tx.update(ref, { studentId: alias });
-    return last;
+    // An event is overwritten under its id, whereas an archive's id includes `studentId`.
+    if (page.isArchived) for (const ref of page.documentRefs) tx.delete(ref);
+    writeEventPage(db, tx, aliasPage);
+    return page.isLast;
   });
 }
 
-async function eraseFromBatch(db: Firestore, batchId: string, studentId: string): Promise<void> {
-  const at = refs(db);
-  while (!(await anonymisePage(db, batchId, studentId)));
+async function eraseFromBatch(context: Context, batchId: string, studentId: string): Promise<void> {
+  const at = refs(context.db);
+  while (!(await anonymisePage(context, { batchId, studentId })));
   await deleteAll(at.months(batchId).where('studentId', '==', studentId));
   await at.batchMastery(batchId, studentId).delete();
 }
@@ -51,13 +63,13 @@ async function eraseFromBatch(db: Firestore, batchId: string, studentId: string)
  * Removes all that a student's attempts left behind, except nameless points on the boards. The user
  * must be marked `deleting` first, which stops uploads and moves. Safe to run again.
  */
-export async function eraseHistory(db: Firestore, studentId: string): Promise<void> {
-  const at = refs(db);
+export async function eraseHistory(context: Context, studentId: string): Promise<void> {
+  const at = refs(context.db);
   const student = await read(at.user(studentId));
   if (student?.role !== 'student') return;
   const batchIds = new Set(student.memberships.map(({ batchId }) => batchId));
   await finishAll<unknown>([
-    ...[...batchIds].map((batchId) => eraseFromBatch(db, batchId, studentId)),
+    ...[...batchIds].map((batchId) => eraseFromBatch(context, batchId, studentId)),
     deleteAll(at.attempts().where('studentId', '==', studentId)),
     deleteAll(at.allResults().where('studentId', '==', studentId)),
     deleteAll(at.moves().where('studentId', '==', studentId)),

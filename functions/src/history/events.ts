@@ -1,35 +1,99 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Transaction } from 'firebase-admin/firestore';
 
 import type { CarriedBoard, PointEvent } from '../../../src/domain/model/score';
+import type { Millis } from '../../../src/domain/model/time';
 import { addEvents, isAfter } from '../../../src/domain/scoring/board';
-import { refs } from '../core/refs';
+import { unpackArchive, writeArchives, type IdentifiedEvent } from '../board/archive';
+import { withoutOldWeeks } from '../board/carry';
+import { readEach, refs } from '../core/refs';
 
-const PAGE_SIZE = 200;
+const EVENT_PAGE_SIZE = 200;
+const ARCHIVE_PAGE_SIZE = 60;
 
-/** Some of a student's events. The caller takes them away, so the next call finds the next page. */
-export async function nextEvents(
+export type EventOwner = Pick<PointEvent, 'batchId' | 'studentId'>;
+
+/** Events that are all in `pointArchives` or all in `pointEvents`. */
+export interface EventPage {
+  events: IdentifiedEvent[];
+  isArchived: boolean;
+}
+
+interface StoredPage extends EventPage {
+  documentRefs: DocumentReference[];
+  isLast: boolean;
+}
+
+/**
+ * Reads the first page of `owner`'s events. The caller deletes `documentRefs`, so the next call
+ * finds the next page. Archives come last, because the schedule may add to them in the meantime.
+ */
+export async function readEventPage(
   db: Firestore,
   tx: Transaction,
-  batchId: string,
-  studentId: string,
-) {
-  const own = refs(db).pointEvents(batchId).where('studentId', '==', studentId);
-  const { docs } = await tx.get(own.limit(PAGE_SIZE));
-  return { docs, last: docs.length < PAGE_SIZE };
+  { batchId, studentId }: EventOwner,
+): Promise<StoredPage> {
+  const { pointEvents, pointArchives } = refs(db);
+  const ownEvents = pointEvents(batchId).where('studentId', '==', studentId);
+  const { docs: eventDocs } = await tx.get(ownEvents.limit(EVENT_PAGE_SIZE));
+  if (eventDocs.length > 0) {
+    return {
+      events: eventDocs.map((doc) => ({ ...doc.data(), id: doc.id })),
+      isArchived: false,
+      documentRefs: eventDocs.map(({ ref }) => ref),
+      isLast: false,
+    };
+  }
+
+  const ownArchives = pointArchives(batchId).where('studentId', '==', studentId);
+  const { docs: archiveDocs } = await tx.get(ownArchives.limit(ARCHIVE_PAGE_SIZE));
+  return {
+    events: archiveDocs.flatMap((doc) => unpackArchive(doc.data())),
+    isArchived: true,
+    documentRefs: archiveDocs.map(({ ref }) => ref),
+    isLast: archiveDocs.length < ARCHIVE_PAGE_SIZE,
+  };
 }
 
-/** The board once these events are in its batch. Those after `through` count by being there. */
-export function boardWith(board: CarriedBoard, events: PointEvent[]): CarriedBoard {
-  const carried = events.filter(({ createdAt }) => !isAfter(createdAt, board.through));
-  return { ...board, totals: addEvents(board.totals, carried) };
+/** Returns those of `events` whose id `owner` has in neither collection. */
+export async function findMissingEvents(
+  db: Firestore,
+  tx: Transaction,
+  { batchId, studentId }: EventOwner,
+  events: IdentifiedEvent[],
+): Promise<IdentifiedEvent[]> {
+  const { pointEvents, pointArchive } = refs(db);
+  const weeks = new Set(events.map(({ week }) => week));
+  const archiveRefs = [...weeks].map((week) => pointArchive(batchId, studentId, week));
+  const [{ docs: eventDocs }, archives] = await Promise.all([
+    tx.get(pointEvents(batchId).where('studentId', '==', studentId).select()),
+    readEach(tx, archiveRefs),
+  ]);
+  const storedIds = new Set([...eventDocs, ...archives.flatMap(unpackArchive)].map(({ id }) => id));
+  return events.filter(({ id }) => !storedIds.has(id));
 }
 
-export function boardWithout(board: CarriedBoard, events: PointEvent[]): CarriedBoard {
-  const undo = ({ amount, correct, total, ...event }: PointEvent) => ({
+/** Stores each event of `page` under its own `batchId` and `studentId`. */
+export function writeEventPage(db: Firestore, tx: Transaction, page: EventPage): void {
+  if (page.isArchived) return writeArchives(db, tx, page.events);
+  for (const { id, ...event } of page.events) {
+    tx.set(refs(db).pointEvents(event.batchId).doc(id), event);
+  }
+}
+
+/** Returns `board` as it is with `page` stored. Devices sum the unarchived events after `through`. */
+export function addToBoard(board: CarriedBoard, page: EventPage, now: Millis): CarriedBoard {
+  const carriedEvents = page.events.filter(
+    ({ createdAt }) => page.isArchived || !isAfter(createdAt, board.through),
+  );
+  return { ...board, totals: withoutOldWeeks(addEvents(board.totals, carriedEvents), now) };
+}
+
+export function subtractFromBoard(board: CarriedBoard, page: EventPage, now: Millis): CarriedBoard {
+  const negatedEvents = page.events.map(({ amount, correct, total, ...event }) => ({
     ...event,
     amount: -amount,
     correct: -correct,
     total: -total,
-  });
-  return boardWith(board, events.map(undo));
+  }));
+  return addToBoard(board, { ...page, events: negatedEvents }, now);
 }

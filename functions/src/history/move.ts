@@ -6,7 +6,13 @@ import type { Context } from '../core/context';
 import { visitAll } from '../core/paging';
 import { readTogether } from '../core/readTogether';
 import { read, refs } from '../core/refs';
-import { boardWith, boardWithout, nextEvents } from './events';
+import {
+  addToBoard,
+  findMissingEvents,
+  readEventPage,
+  subtractFromBoard,
+  writeEventPage,
+} from './events';
 import { moveRollups } from './moveRollups';
 import { heirOf } from './stays';
 
@@ -29,47 +35,33 @@ function destinationOf({ memberships }: Student, fromBatchId: string): string {
   return stay ? heirOf(stay, memberships).batchId : fromBatchId;
 }
 
-/** Tells whether this was the last page. */
-async function moveEvents(
-  db: Firestore,
+/** Returns true if this was the last page. */
+async function moveEventPage(
+  { db, now }: Pick<Context, 'db' | 'now'>,
   tx: Transaction,
-  student: Student,
-  from: string,
-  to: string,
-) {
-  const at = refs(db);
-  const boards = await readTogether(tx, [at.board(from), at.board(to)]);
-  const [oldBoard, newBoard] = [boards(at.board(from)), boards(at.board(to))];
-  if (!oldBoard || !newBoard) throw new Error(`Batch ${from} or ${to} has no board.`);
-  const { docs, last } = await nextEvents(db, tx, from, student.id);
-  const copies = docs.map((doc) => ({
-    ref: at.pointEvents(to).doc(doc.id),
-    event: { ...doc.data(), batchId: to },
-  }));
+  { studentId, fromBatchId }: Move,
+  toBatchId: string,
+): Promise<boolean> {
+  const [sourceRef, targetRef] = [refs(db).board(fromBatchId), refs(db).board(toBatchId)];
+  const boards = await readTogether(tx, [sourceRef, targetRef]);
+  const [sourceBoard, targetBoard] = [boards(sourceRef), boards(targetRef)];
+  if (!sourceBoard || !targetBoard) {
+    throw new Error(`Batch ${fromBatchId} or ${toBatchId} has no board.`);
+  }
+  const page = await readEventPage(db, tx, { batchId: fromBatchId, studentId });
 
   // A student who was in both batches has some of these events in each, and they count once.
-  const existing = await readTogether(
-    tx,
-    copies.map(({ ref }) => ref),
-  );
-  const missing = copies.filter(({ ref }) => !existing(ref));
-  const left = boardWithout(
-    oldBoard,
-    copies.map(({ event }) => event),
-  );
-  if (last) delete left.totals[student.id];
+  const newOwner = { batchId: toBatchId, studentId };
+  const missingEvents = await findMissingEvents(db, tx, newOwner, page.events);
+  const movedPage = { ...page, events: missingEvents.map((event) => ({ ...event, ...newOwner })) };
 
-  tx.set(at.board(from), left);
-  tx.set(
-    at.board(to),
-    boardWith(
-      newBoard,
-      missing.map(({ event }) => event),
-    ),
-  );
-  for (const { ref } of docs) tx.delete(ref);
-  for (const { ref, event } of missing) tx.set(ref, event);
-  return last;
+  const reducedBoard = subtractFromBoard(sourceBoard, page, now);
+  if (page.isLast) delete reducedBoard.totals[studentId];
+  tx.set(sourceRef, reducedBoard);
+  tx.set(targetRef, addToBoard(targetBoard, movedPage, now));
+  for (const ref of page.documentRefs) tx.delete(ref);
+  writeEventPage(db, tx, movedPage);
+  return page.isLast;
 }
 
 /** Takes a moved student's figures and points to the new batch. Safe to run again, or twice at once. */
@@ -92,7 +84,7 @@ export async function moveHistory({ db, now }: Pick<Context, 'db' | 'now'>, move
     return false;
   });
   while (!state.done)
-    state = await step((tx, student, to) => moveEvents(db, tx, student, from, to));
+    state = await step((tx, _student, to) => moveEventPage({ db, now }, tx, move, to));
   await carryBoard({ db, now }, state.to);
 }
 

@@ -52,6 +52,14 @@ export interface PointEvent {
   createdAt: CommitTime;
 }
 
+type ArchiveKey = 'batchId' | 'studentId' | 'week';
+
+/** `batches/{b}/pointArchives/{uid}_{week}`: events that the carried totals already include. */
+export interface PointArchive extends Pick<PointEvent, ArchiveKey> {
+  /** By event id. */
+  events: Record<string, Omit<PointEvent, ArchiveKey>>;
+}
+
 export interface Tally extends Score {
   points: number;
 }
@@ -66,6 +74,6 @@ export interface CarriedBoard {
   through: CommitTime;
   /** The students who are ranked, by id. */
   names: Record<string, string>;
-  /** Sums of the events up to `through`. A removed student's stay, in case of a return. */
+  /** Sums of the archives and the events up to `through`. Kept for a removed student too. */
   totals: Record<string, BoardTotals>;
 }

@@ -2,8 +2,8 @@ import { db } from '../../support/backend';
 
 // prettier-ignore
 const subcollections = [
-  'badges', 'bests', 'board', 'calendar', 'enrollments', 'mastery', 'months', 'pointEvents',
-  'private', 'questions', 'results',
+  'badges', 'bests', 'board', 'calendar', 'enrollments', 'mastery', 'months', 'pointArchives',
+  'pointEvents', 'private', 'questions', 'results',
 ];
 
 /** Scans every collection, and gives the documents whose path or data has one of `words`, by path. */

@@ -1,9 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { drillsFor } from '../../../dev/drills';
+import { archiveEvents, unpackArchive } from '../../../functions/src/board/archive';
 import { carryBoard } from '../../../functions/src/board/carry';
 import { read, readAll } from '../../../functions/src/core/refs';
-import { HOUR } from '../../../src/domain/calendar';
+import { DAY, HOUR } from '../../../src/domain/calendar';
 import { rankBoard } from '../../../src/domain/scoring/board';
 import { db } from '../../support/backend';
 import { docs, make } from './school';
@@ -20,7 +21,15 @@ export async function boardOf({ id }, week = null) {
 export const pointsOn = async (batch, week = null) =>
   (await boardOf(batch, week)).map(({ name, points }) => `${name} ${points}`);
 
-export const eventsOf = ({ id }) => readAll(docs.pointEvents(id));
+/** Every event of a batch, archived or not, ordered by id. */
+export async function eventsOf({ id: batchId }) {
+  const { docs: eventDocs } = await docs.pointEvents(batchId).get();
+  const archives = await readAll(docs.pointArchives(batchId));
+  const unarchivedEvents = eventDocs.map((doc) => ({ ...doc.data(), id: doc.id }));
+  return [...unarchivedEvents, ...archives.flatMap(unpackArchive)].sort((a, b) =>
+    a.id.localeCompare(b.id),
+  );
+}
 
 /** A batch's points summed by reason. */
 export async function paidIn(batch) {
@@ -36,6 +45,15 @@ export const activityOf = async ({ id }, { uid }) =>
 
 /** Carries every event so far, as the schedule would once they had settled. */
 export const carry = ({ id }) => carryBoard({ db, now: Date.now() + HOUR }, id);
+
+/** Archives every carried event, as the schedule would two weeks from now. */
+export const archiveCarriedEvents = ({ id }) =>
+  archiveEvents({ db, now: Date.now() + 14 * DAY }, id);
+
+export async function carryAndArchive(batch) {
+  await carry(batch);
+  await archiveCarriedEvents(batch);
+}
 
 /** A long history of one-point events, all committed at one moment. */
 export async function addBareEvents(
