@@ -22,7 +22,8 @@ const rootReducer = (persist: Persist) =>
     account: persist(account.name, account.reducer, {
       whitelist: ['user', 'clockError', 'lastServerTime'],
     }),
-    drill: persist(drill.name, drill.reducer),
+    // The throttle lets a typed digit paint before the run is serialized and encrypted.
+    drill: persist(drill.name, drill.reducer, { throttle: 40 }),
     preferences: persist(preferences.name, preferences.reducer),
     reminders: persist(reminders.name, reminders.reducer),
     uploads: uploads.reducer,
@@ -31,7 +32,8 @@ const rootReducer = (persist: Persist) =>
     reads: persist(CACHE + reads.name, reads.reducer, {
       whitelist: ['entries'],
       transforms: [withinStorageBudget],
-      throttle: 250,
+      // Each write encrypts the whole cache, so it waits until a screen has usually finished loading.
+      throttle: 1000,
     }),
   });
 
