@@ -1,10 +1,19 @@
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { typeScale, type Hue, type Theme } from '../config/tokens';
-import { useTheme } from './theme/ThemeProvider';
+import { themedStyles } from './theme/themedStyles';
 
-export type Tone =
-  'text' | 'secondary' | 'link' | 'onBrand' | 'onBrandSoft' | 'accent' | 'onAccent' | Hue;
+const colorTones = [
+  'text',
+  'secondary',
+  'link',
+  'onBrand',
+  'onBrandSoft',
+  'accent',
+  'onAccent',
+] as const;
+
+export type Tone = (typeof colorTones)[number] | Hue;
 
 export function toneColor({ colors, hues }: Theme, tone: Tone, shade: 'ink' | 'solid' = 'ink') {
   const isHue = (name: Tone): name is Hue => name in hues;
@@ -32,7 +41,7 @@ export function Text({
   style,
   ...rest
 }: Props) {
-  const color = toneColor(useTheme(), tone);
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
@@ -43,7 +52,8 @@ export function Text({
         bold && styles.bold,
         tabular && styles.tabular,
         grow && styles.grow,
-        { color, textAlign: align },
+        toneStyles[tone],
+        styles[align],
         style,
       ]}
     />
@@ -57,4 +67,12 @@ const styles = StyleSheet.create({
   bold: { fontWeight: '700' },
   tabular: { fontVariant: ['tabular-nums'] },
   grow: { flex: 1 },
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
+const useToneStyles = themedStyles((theme) => {
+  const tones = [...colorTones, ...(Object.keys(theme.hues) as Hue[])];
+  return Object.fromEntries(tones.map((tone) => [tone, { color: toneColor(theme, tone) }]));
 });

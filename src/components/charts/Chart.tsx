@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { typeScale } from '../../config/tokens';
 import { Card } from '../Card';
+import { Deferred } from '../Deferred';
 import { EmptyState } from '../EmptyState';
 import { Row, Stack } from '../layout/Stack';
 import { useWidth } from '../layout/useWidth';
@@ -77,7 +78,9 @@ export function Chart({
             hint={emptyHint}
           />
         ) : (
-          <LazyDrawing {...{ kind, points, format, hue, max, width, height, summary }} />
+          <Deferred>
+            <LazyDrawing {...{ kind, points, format, hue, max, width, height, summary }} />
+          </Deferred>
         )}
       </View>
     </Card>

@@ -13,7 +13,11 @@ interface Props extends ViewProps {
 }
 
 export function Stack({ gap = 'md', align, justify, grow, shrink, style, ...rest }: Props) {
-  const flow = { gap: gap === 'none' ? 0 : space[gap], alignItems: align, justifyContent: justify };
+  const flow = [
+    gapStyles[gap],
+    align && alignStyles[align],
+    justify && { justifyContent: justify },
+  ];
   return <View {...rest} style={[flow, grow && styles.grow, shrink && styles.shrink, style]} />;
 }
 
@@ -28,6 +32,24 @@ export function Row({
     <Stack gap={gap} align={align} {...rest} style={[styles.row, wrap && styles.wrap, style]} />
   );
 }
+
+const gapStyles = StyleSheet.create({
+  none: { gap: 0 },
+  xs: { gap: space.xs },
+  sm: { gap: space.sm },
+  md: { gap: space.md },
+  lg: { gap: space.lg },
+  xl: { gap: space.xl },
+  xxl: { gap: space.xxl },
+});
+
+const alignStyles = StyleSheet.create({
+  'flex-start': { alignItems: 'flex-start' },
+  'flex-end': { alignItems: 'flex-end' },
+  center: { alignItems: 'center' },
+  stretch: { alignItems: 'stretch' },
+  baseline: { alignItems: 'baseline' },
+});
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
