@@ -6,6 +6,7 @@ import { read, refs } from '../functions/src/core/refs';
 import { runSchedule } from '../functions/src/schedule';
 import { DAY, SECOND } from '../src/domain/calendar';
 import type { CallName, CallRequest } from '../src/domain/contracts/calls';
+import { createBatchId } from '../src/domain/model/batch';
 import type { DrillPlan, QuestionSettings } from '../src/domain/model/question';
 import type { TaskForm } from '../src/domain/model/task';
 import type { Millis } from '../src/domain/model/time';
@@ -88,7 +89,7 @@ export function buildersFor(backend: Backend) {
       teacher: Somebody,
       { name = 'Level 2', level = 2, timeZone = 'Asia/Kolkata', at = Date.now() } = {},
     ) {
-      const id: string = randomUUID();
+      const id = createBatchId(randomUUID());
       const request = { batchId: id, name, level, timeZone };
       const { code } = await call(teacher, 'createBatch', request, { at });
       return { id, name, code };

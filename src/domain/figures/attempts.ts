@@ -33,12 +33,25 @@ export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
 export const linesIn = (lines: readonly AttemptLine[], range: DayRange) => during(lines, range);
 
 export function figuresOf(lines: readonly AttemptLine[]): AttemptFigures {
-  const paced = lines.filter(({ reached }) => reached > 0);
-  const reached = sumOf(paced.map((line) => line.reached));
+  let accuracySum = 0;
+  let scoredCount = 0;
+  let durationMs = 0;
+  let reachedCount = 0;
+  for (const line of lines) {
+    const accuracy = accuracyOf(line);
+    if (accuracy !== null) {
+      accuracySum += accuracy;
+      scoredCount += 1;
+    }
+    if (line.reached > 0) {
+      durationMs += line.durationMs;
+      reachedCount += line.reached;
+    }
+  }
   return {
     attempts: lines.length,
-    accuracy: meanOf(lines.map(accuracyOf)),
-    msPerQuestion: reached > 0 ? sumOf(paced.map((line) => line.durationMs)) / reached : null,
+    accuracy: scoredCount > 0 ? accuracySum / scoredCount : null,
+    msPerQuestion: reachedCount > 0 ? durationMs / reachedCount : null,
   };
 }
 

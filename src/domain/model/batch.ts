@@ -24,3 +24,9 @@ export interface JoinCode {
   code: string;
   expiresAt: Millis;
 }
+
+/**
+ * Takes the 48 random bits at the end of a version 4 `uuid`. The id is short because the Firestore
+ * SDK sorts documents by comparing their paths character by character, and most paths include it.
+ */
+export const createBatchId = (uuid: string) => uuid.slice(-12);

@@ -38,10 +38,13 @@ export function encodeLine(line: AttemptLine): string {
   ] satisfies LineTuple);
 }
 
-function decodeLine(encoded: string): AttemptLine {
-  const [attemptId, taskId, day, finishedAt, correct, total, reached, durationMs, late]: LineTuple =
-    JSON.parse(encoded);
-  return { attemptId, taskId, day, finishedAt, correct, total, reached, durationMs, late };
+/** One `JSON.parse` for all of `encodedLines` is faster than one for each. */
+function decodeLines(encodedLines: string[]): AttemptLine[] {
+  const tuples: LineTuple[] = JSON.parse(`[${encodedLines.join(',')}]`);
+  return tuples.map((tuple) => {
+    const [attemptId, taskId, day, finishedAt, correct, total, reached, durationMs, late] = tuple;
+    return { attemptId, taskId, day, finishedAt, correct, total, reached, durationMs, late };
+  });
 }
 
 export function encodeTaskScore({ correct, total, late }: TaskScore): string {
@@ -61,7 +64,7 @@ export function decodeMonth(month: StudentMonth): DecodedMonth {
   const cached = decodedMonths.get(month);
   if (cached) return cached;
 
-  const decoded: DecodedMonth = { lines: (month.lines ?? []).map(decodeLine), done: {} };
+  const decoded: DecodedMonth = { lines: decodeLines(month.lines ?? []), done: {} };
   for (const [taskId, score] of Object.entries(month.done ?? {})) {
     decoded.done[taskId] = decodeTaskScore(score);
   }

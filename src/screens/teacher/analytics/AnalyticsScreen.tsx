@@ -88,8 +88,12 @@ function BatchAnalytics({ batch, batches, navigation }: Props) {
             }}
           />
           <Loadable source={register}>
-            {(data) => <Report key={batch.id} batchId={batch.id} register={data} />}
+            {(data) => <Report key={batch.id} register={data} />}
           </Loadable>
+          {/* Outside `Loadable`, so that a change of range neither remounts nor refetches it. */}
+          <Deferred>
+            <BatchMastery batchId={batch.id} />
+          </Deferred>
         </>
       )}
       {exporting && (
@@ -99,15 +103,8 @@ function BatchAnalytics({ batch, batches, navigation }: Props) {
   );
 }
 
-function Report({ batchId, register }: { batchId: string; register: Register }) {
+function Report({ register }: { register: Register }) {
   // When a whole class hands in at once, the charts skip ahead and touches come first.
   const settled = useDeferredValue(register);
-  return (
-    <>
-      <BatchFigures register={settled} />
-      <Deferred>
-        <BatchMastery batchId={batchId} />
-      </Deferred>
-    </>
-  );
+  return <BatchFigures register={settled} />;
 }

@@ -6,6 +6,7 @@ import { TextField } from '../../../components/forms/TextField';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { useToast } from '../../../components/overlays/Toast';
+import { createBatchId } from '../../../domain/model/batch';
 import { nameProblem } from '../../../domain/text';
 import { useSession } from '../../../store/hooks';
 import { useTextForm } from '../../shared/useTextForm';
@@ -26,7 +27,7 @@ export function NewBatchSheet({ visible, onClose, onCreated }: Props) {
   const form = useTextForm({ name: nameProblem }, async ({ name }) => {
     // A retry keeps its id and so makes one batch. Another name or level is another batch.
     if (sent.current?.name !== name || sent.current.level !== level) {
-      sent.current = { batchId: services.newId(), name, level };
+      sent.current = { batchId: createBatchId(services.newId()), name, level };
     }
     const { code } = await call('createBatch', { ...sent.current, timeZone: deviceTimeZone() });
     toast(`Batch created. Students join with ${code}.`);
