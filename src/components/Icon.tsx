@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Hue } from '../config/tokens';
@@ -16,7 +17,7 @@ interface IconProps {
 }
 
 /** The font loads after the first paint, so a box holds the glyph's place until then. */
-export function Icon({ name, size = 20, tone = 'secondary', label }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'secondary', label }: IconProps) {
   const color = toneColor(useTheme(), tone, 'solid');
   return (
     <View
@@ -28,7 +29,7 @@ export function Icon({ name, size = 20, tone = 'secondary', label }: IconProps) 
       <Ionicons name={name} size={size} color={color} />
     </View>
   );
-}
+});
 
 export function IconWell({
   icon,

@@ -13,45 +13,40 @@ import { glide } from './theme/glide';
 import { useReducedMotion } from './theme/useReducedMotion';
 
 const MOVE_MS = 450;
-/** A row that comes from far away starts only this many places off, so that it can be followed. */
-const LONGEST_MOVE = 6;
+/** A row starts at most this many rows from its new index, so that the eye can follow it. */
+const MAX_ROW_DISTANCE = 6;
+/** An estimate suffices for where a slide starts, and avoids a layout event from every row. */
+const ESTIMATED_ROW_HEIGHT = 56;
 
-const EarlierOrder = createContext<RefObject<string[]>>({ current: [] });
+const PreviousOrderContext = createContext<RefObject<string[]>>({ current: [] });
 
-/** Lets the `MovingRow`s inside it slide to their new places, even from one card to another. */
+/** Lets the `MovingRow`s inside it slide to their new indexes, even from one card to another. */
 export function Reordering({ ids, children }: { ids: string[]; children: ReactNode }) {
-  const earlier = useRef(ids);
-  // This runs after the rows' own effects, which therefore still see the order before.
+  const previousIds = useRef(ids);
+  // This runs after the rows' own effects, which therefore still see the previous order.
   useLayoutEffect(() => {
-    earlier.current = ids;
+    previousIds.current = ids;
   });
-  return <EarlierOrder value={earlier}>{children}</EarlierOrder>;
+  return <PreviousOrderContext value={previousIds}>{children}</PreviousOrderContext>;
 }
 
 export function MovingRow({
   id,
-  place,
+  index,
   style,
   ...rest
-}: ViewProps & { id: string; place: number }) {
-  const earlier = use(EarlierOrder);
-  const still = useReducedMotion();
+}: ViewProps & { id: string; index: number }) {
+  const previousIds = use(PreviousOrderContext);
+  const isMotionReduced = useReducedMotion();
   const [offset] = useState(() => new Animated.Value(0));
-  const height = useRef(56);
 
   useLayoutEffect(() => {
-    const from = earlier.current.indexOf(id);
-    if (still || from < 0 || from === place) return;
-    const places = Math.max(-LONGEST_MOVE, Math.min(LONGEST_MOVE, from - place));
-    offset.setValue(places * height.current);
+    const previousIndex = previousIds.current.indexOf(id);
+    if (isMotionReduced || previousIndex < 0 || previousIndex === index) return;
+    const distance = Math.max(-MAX_ROW_DISTANCE, Math.min(MAX_ROW_DISTANCE, previousIndex - index));
+    offset.setValue(distance * ESTIMATED_ROW_HEIGHT);
     glide(offset, 0, MOVE_MS).start();
-  }, [earlier, id, place, still, offset]);
+  }, [previousIds, id, index, isMotionReduced, offset]);
 
-  return (
-    <Animated.View
-      {...rest}
-      onLayout={({ nativeEvent }) => (height.current = nativeEvent.layout.height)}
-      style={[style, { transform: [{ translateY: offset }] }]}
-    />
-  );
+  return <Animated.View {...rest} style={[style, { transform: [{ translateY: offset }] }]} />;
 }

@@ -9,6 +9,7 @@ import { Details } from '../../components/ListCard';
 import { Loadable } from '../../components/Loadable';
 import { MovingRow, Reordering } from '../../components/Reordering';
 import { ShowMore } from '../../components/ShowMore';
+import { useLayout } from '../../components/theme/useLayout';
 import { spokenRow, TopPerformers, type Performer } from '../../components/TopPerformers';
 import { space } from '../../config/tokens';
 import { formatPercent, formatWhen } from '../../domain/format';
@@ -16,7 +17,7 @@ import type { BoardRow } from '../../domain/scoring/board';
 import type { BoardSpan } from '../shared/useBoard';
 import type { Live } from '../shared/useLive';
 import { useNow } from '../shared/useNow';
-import { RankRow } from './RankRow';
+import { MIN_ROW_HEIGHT, RankRow } from './RankRow';
 
 const spans = [
   { value: 'week', label: 'This week' },
@@ -25,8 +26,8 @@ const spans = [
 
 const PODIUM = 3;
 
-/** Enough rows to fill a phone's screen. The rest follow in a background render. */
-const INITIAL_ROW_COUNT = 10;
+/** The part of the window's height that the header, filter, footer and tab bar take. */
+const MIN_CHROME_HEIGHT = 300;
 
 interface RankingProps {
   /** The student who is looking. */
@@ -82,7 +83,9 @@ function Ranking({
   noPoints,
   underPodium,
 }: RankingProps & { rows: BoardRow[] }) {
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
+  // The rows below the window follow in a background render.
+  const visibleRowCount = Math.ceil((useLayout().height - MIN_CHROME_HEIGHT) / MIN_ROW_HEIGHT);
+  const rowLimit = useDeferredValue(Infinity, Math.max(PODIUM, visibleRowCount));
   const ranked = rows.map(({ studentId, accuracy, ...row }): Performer => ({
     ...row,
     id: studentId,
@@ -130,7 +133,7 @@ const RankingItem = memo(function RankingItem({
   ...row
 }: Performer & { index: number }) {
   return (
-    <MovingRow id={id} place={index} {...spokenRow(row)}>
+    <MovingRow id={id} index={index} {...spokenRow(row)}>
       <RankRow {...row} />
     </MovingRow>
   );

@@ -14,6 +14,8 @@ import { DASH, formatNumber } from '../../domain/format';
 /** Above this font scale, the row pinned in the footer would hide most of the leaderboard. */
 const MAX_FONT_SCALE = 1.4;
 
+export const MIN_ROW_HEIGHT = 52;
+
 export const RankRow = memo(function RankRow(row: Omit<Performer, 'id'>) {
   const { name, rank, points, detail, isYou } = row;
   const styles = useStyles();
@@ -51,7 +53,7 @@ export const RankRow = memo(function RankRow(row: Omit<Performer, 'id'>) {
 
 const useStyles = themedStyles(({ colors, hues }) => ({
   row: {
-    minHeight: 52,
+    minHeight: MIN_ROW_HEIGHT,
     padding: space.xs,
     paddingRight: space.md,
     borderRadius: radius.well,

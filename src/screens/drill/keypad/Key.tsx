@@ -34,19 +34,23 @@ export const Key = memo(function Key({ value, label, height, held, onKey }: Prop
         held && styles[kind === 'next' ? 'faded' : 'lit'],
       ]}
     >
-      {kind === 'erase' ? (
-        <Icon name="backspace-outline" size={28} tone="text" />
-      ) : (
-        <Text
-          variant={kind === 'next' ? 'title' : 'display'}
-          tone={kind === 'next' ? 'onBrand' : 'text'}
-          bold
-          maxFontSizeMultiplier={1.3}
-        >
-          {label}
-        </Text>
-      )}
+      <KeyLabel value={value} label={label} />
     </View>
+  );
+});
+
+/** Memoized, so that a change of `held` re-renders only the key's background. */
+const KeyLabel = memo(function KeyLabel({ value, label }: Pick<Props, 'value' | 'label'>) {
+  if (value === 'erase') return <Icon name="backspace-outline" size={28} tone="text" />;
+  return (
+    <Text
+      variant={value === 'next' ? 'title' : 'display'}
+      tone={value === 'next' ? 'onBrand' : 'text'}
+      bold
+      maxFontSizeMultiplier={1.3}
+    >
+      {label}
+    </Text>
   );
 });
 
