@@ -3,12 +3,15 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import type { Services } from './src/api/services';
 import { Halt } from './src/screens/navigation/Halt';
 import { Launch } from './src/screens/navigation/Launch';
+import { useLaunch } from './src/screens/navigation/useLaunch';
 
 export const appWith = (services: Services) =>
   function App() {
+    // Called above `SafeAreaProvider`, which mounts no children until it knows the insets.
+    const launch = useLaunch(services);
     return (
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Launch services={services} />
+        <Launch {...launch} />
       </SafeAreaProvider>
     );
   };

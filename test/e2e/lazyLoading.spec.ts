@@ -15,3 +15,14 @@ test("a failed download of the teacher's screens can be retried", async ({ devic
   await press(page, 'Try again');
   await expect(page.getByRole('tab', { name: 'Batches' })).toBeVisible();
 });
+
+test('a failed download of the first screens can be retried', async ({ deviceOf }) => {
+  const page = await deviceOf(await builders.teacher());
+  await page.route(/Root-.*\.js/, (route) => route.abort('internetdisconnected'));
+  await page.reload();
+  await expect(page.getByText('Part of the app did not download.')).toBeVisible();
+
+  await page.unrouteAll();
+  await press(page, 'Try again');
+  await expect(page.getByRole('tab', { name: 'Batches' })).toBeVisible();
+});

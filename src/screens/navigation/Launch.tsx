@@ -1,62 +1,35 @@
-import { useEffect, useState } from 'react';
-
-import { asFailure, Failure } from '../../api/failure';
-import { acquireInstanceLock } from '../../api/instanceLock';
-import type { Services } from '../../api/services';
-import { createLazyModuleHook } from '../../components/lazyModule';
+import { Failure } from '../../api/failure';
 import { HouseholdContext } from '../../store/hooks';
-import { openHousehold, type Household } from '../../store/household';
 import { CrashGuard } from './CrashGuard';
-import { deferConnections } from './deferConnections';
 import { Halt } from './Halt';
+import type { useLaunch } from './useLaunch';
 
-const useRootModule = createLazyModuleHook(() => import('./Root'));
-
-/** Opens the device's storage and loads the screens in parallel, behind the splash screen. */
-export function Launch({ services }: { services: Services }) {
-  const [{ deferredServices, connectAfterPaint }] = useState(() => deferConnections(services));
-  const [opened, setOpened] = useState<Household | Failure>();
-  const { loadedModule, hasFailed, retry: retryImport } = useRootModule();
-
-  useEffect(() => {
-    if (!opened) void openHousehold(deferredServices).catch(asFailure).then(setOpened);
-  }, [opened, deferredServices]);
-
-  useEffect(() => {
-    if (opened && loadedModule) connectAfterPaint();
-  }, [opened, loadedModule, connectAfterPaint]);
-
-  useEffect(() => {
-    if (!opened || opened instanceof Failure) return;
-    return acquireInstanceLock(() => {
-      setOpened(new Failure('other-tab'));
-      void opened.close();
-    });
-  }, [opened]);
-
-  if (!opened) return null;
-  if (opened instanceof Failure) {
+/** Renders nothing behind the splash screen, and then the app or the reason that it cannot start. */
+export function Launch({ openResult, reopenStorage, rootModule }: ReturnType<typeof useLaunch>) {
+  if (openResult instanceof Failure) {
     const [title, label] =
-      opened.reason === 'other-tab'
+      openResult.reason === 'other-tab'
         ? ['Open in another tab', 'Use it here']
         : ['Sumbeam cannot start', 'Try again'];
-    const retry = { label, onPress: () => setOpened(undefined) };
-    return <Halt title={title} message={opened.message} actions={[retry]} />;
+    const retryAction = { label, onPress: reopenStorage };
+    return <Halt title={title} message={openResult.message} actions={[retryAction]} />;
   }
-  if (hasFailed) {
+  if (rootModule.hasFailed) {
     return (
       <Halt
         title="Sumbeam cannot start"
         message="Part of the app did not download. Connect to the internet to get it."
-        actions={[{ label: 'Try again', onPress: retryImport }]}
+        actions={[{ label: 'Try again', onPress: rootModule.retry }]}
       />
     );
   }
-  if (!loadedModule) return null;
+  if (!openResult || !rootModule.loadedModule) return null;
+
+  const { Root } = rootModule.loadedModule;
   return (
-    <HouseholdContext value={opened}>
-      <CrashGuard onReset={opened.startAfresh}>
-        <loadedModule.Root />
+    <HouseholdContext value={openResult}>
+      <CrashGuard onReset={openResult.startAfresh}>
+        <Root />
       </CrashGuard>
     </HouseholdContext>
   );
