@@ -9,7 +9,7 @@ import {
   archiveCarriedEvents,
   boardOf,
   carry,
-  carryAndArchive,
+  carryAndArchiveEvents,
   drill,
   eventsOf,
 } from './support/scores';
@@ -30,14 +30,14 @@ test('archiving leaves the ranking unchanged', async () => {
   await drill.practice(riya, { right: 4 });
   await drill.practice(dev, { right: 8 });
   const expectedRanking = await boardOf(batch);
-  await carryAndArchive(batch);
+  await carryAndArchiveEvents(batch);
   expect(await boardOf(batch)).toEqual(expectedRanking);
 });
 
 test('archiving preserves every field of more than one page of events', async () => {
   await addBareEvents(batch, riya, 1010);
   const expectedEvents = await eventsOf(batch);
-  await carryAndArchive(batch);
+  await carryAndArchiveEvents(batch);
   expect(await readUnarchivedEvents()).toEqual([]);
   expect(await eventsOf(batch)).toEqual(expectedEvents);
 });
@@ -46,7 +46,7 @@ test('archiving writes one document for each student and week', async () => {
   await addBareEvents(batch, riya, 2, { week: '2020-01-06' });
   await addBareEvents(batch, riya, 2, { week: '2020-01-13' });
   await addBareEvents(batch, dev, 2, { week: '2020-01-06' });
-  await carryAndArchive(batch);
+  await carryAndArchiveEvents(batch);
   const archiveRefs = await docs.pointArchives(batch.id).listDocuments();
   expect(new Set(archiveRefs.map(({ id }) => id))).toEqual(
     new Set([`${riya.uid}_2020-01-06`, `${riya.uid}_2020-01-13`, `${dev.uid}_2020-01-06`]),
@@ -76,6 +76,7 @@ test('concurrent runs archive each event once', async () => {
   const expectedEvents = await eventsOf(batch);
   await carry(batch);
   await Promise.all([archiveCarriedEvents(batch), archiveCarriedEvents(batch)]);
+  expect(await readUnarchivedEvents()).toEqual([]);
   expect(await eventsOf(batch)).toEqual(expectedEvents);
 });
 

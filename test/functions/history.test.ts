@@ -9,7 +9,7 @@ import {
   addBareEvents,
   boardOf,
   carry,
-  carryAndArchive,
+  carryAndArchiveEvents,
   drill,
   eventsOf,
   pointsOn,
@@ -115,15 +115,22 @@ describe('a move', () => {
 describe('a move of archived points', () => {
   test('transfers them to the target board', async () => {
     const { batch, next, riya, move } = await twoBatches();
-    await carryAndArchive(batch);
+    await carryAndArchiveEvents(batch);
     await move(riya, batch, next);
     expect([await pointsOn(batch), await pointsOn(next)]).toEqual([['Dev 14'], ['Riya 25']]);
+  });
+
+  test('transfers them to the weekly board', async () => {
+    const { batch, next, riya, move } = await twoBatches();
+    await carryAndArchiveEvents(batch);
+    await move(riya, batch, next);
+    expect(await pointsOn(next, '2026-03-02')).toEqual(['Riya 25']);
   });
 
   test('preserves every event over a round trip', async () => {
     const { batch, next, riya, move } = await twoBatches();
     const expectedEvents = await eventsOf(batch);
-    await carryAndArchive(batch);
+    await carryAndArchiveEvents(batch);
     await move(riya, batch, next);
     await move(riya, next, batch);
     expect([await eventsOf(batch), await eventsOf(next)]).toEqual([expectedEvents, []]);
@@ -135,18 +142,38 @@ describe('a move of archived points', () => {
       const { batch: source, next: target, riya, move } = await twoBatches();
       await make.call(riya, 'joinAnotherBatch', { code: target.code }, { at: at + HOUR });
       await drill.practice(riya, { at: at + HOUR });
-      for (const side of archivedSides) await carryAndArchive({ source, target }[side]);
+      for (const side of archivedSides) await carryAndArchiveEvents({ source, target }[side]);
       await move(riya, source, target);
       expect(await pointsOn(target)).toEqual(['Riya 30']);
     },
   );
+
+  test('counts an event once when the time zones put it in different weeks', async () => {
+    const { teacher, batch, riya, move } = await twoBatches();
+    // `at` is a Monday in Kolkata and a Sunday in Los Angeles.
+    const target = await make.batch(teacher, { at, timeZone: 'America/Los_Angeles' });
+    await make.call(riya, 'joinAnotherBatch', { code: target.code }, { at: at + HOUR });
+    await drill.practice(riya, { at: at + HOUR });
+    await carryAndArchiveEvents(target);
+    await move(riya, batch, target);
+    expect(await pointsOn(target)).toEqual(['Riya 30']);
+  });
+
+  test('includes events that are archived between two of its pages', async () => {
+    const { batch, next, riya, move } = await twoBatches();
+    await addBareEvents(batch, riya, 250);
+    await cutShort(3, () => move(riya, batch, next));
+    await carryAndArchiveEvents(batch);
+    await resumeMoves({ db, now: Date.now() });
+    expect(await pointsOn(next)).toEqual(['Riya 275']);
+  });
 
   test('resumes after an interruption between pages of archives', async () => {
     const { batch, next, riya, move } = await twoBatches();
     for (let weekIndex = 0; weekIndex < 70; weekIndex++) {
       await addBareEvents(batch, riya, 1, { week: addDays('2020-01-06', 7 * weekIndex) });
     }
-    await carryAndArchive(batch);
+    await carryAndArchiveEvents(batch);
     await cutShort(3, () => move(riya, batch, next));
     expect(await readAll(docs.pointArchives(next.id))).toHaveLength(60);
 
@@ -161,7 +188,7 @@ describe('a deletion with archived and unarchived points', () => {
 
   beforeAll(async () => {
     ({ batch, riya } = await twoBatches());
-    await carryAndArchive(batch);
+    await carryAndArchiveEvents(batch);
     await addBareEvents(batch, riya, 3);
     await make.call(riya, 'deleteAccount', {});
   });

@@ -5,7 +5,7 @@ import type { Millis } from '../../../src/domain/model/time';
 import { addEvents, isAfter } from '../../../src/domain/scoring/board';
 import { unpackArchive, writeArchives, type IdentifiedEvent } from '../board/archive';
 import { withoutOldWeeks } from '../board/carry';
-import { readEach, refs } from '../core/refs';
+import { readAll, refs } from '../core/refs';
 
 const EVENT_PAGE_SIZE = 200;
 const ARCHIVE_PAGE_SIZE = 60;
@@ -13,7 +13,7 @@ const ARCHIVE_PAGE_SIZE = 60;
 export type EventOwner = Pick<PointEvent, 'batchId' | 'studentId'>;
 
 /** Events that are all in `pointArchives` or all in `pointEvents`. */
-export interface EventPage {
+interface EventPage {
   events: IdentifiedEvent[];
   isArchived: boolean;
 }
@@ -54,19 +54,20 @@ export async function readEventPage(
   };
 }
 
-/** Returns those of `events` whose id `owner` has in neither collection. */
+/**
+ * Returns those of `events` whose id `owner` has in neither collection. It reads every week's
+ * archive, because batches in different time zones can put one event in different weeks.
+ */
 export async function findMissingEvents(
   db: Firestore,
   tx: Transaction,
   { batchId, studentId }: EventOwner,
   events: IdentifiedEvent[],
 ): Promise<IdentifiedEvent[]> {
-  const { pointEvents, pointArchive } = refs(db);
-  const weeks = new Set(events.map(({ week }) => week));
-  const archiveRefs = [...weeks].map((week) => pointArchive(batchId, studentId, week));
+  const { pointEvents, pointArchives } = refs(db);
   const [{ docs: eventDocs }, archives] = await Promise.all([
     tx.get(pointEvents(batchId).where('studentId', '==', studentId).select()),
-    readEach(tx, archiveRefs),
+    readAll(pointArchives(batchId).where('studentId', '==', studentId), tx),
   ]);
   const storedIds = new Set([...eventDocs, ...archives.flatMap(unpackArchive)].map(({ id }) => id));
   return events.filter(({ id }) => !storedIds.has(id));

@@ -50,7 +50,7 @@ export const carry = ({ id }) => carryBoard({ db, now: Date.now() + HOUR }, id);
 export const archiveCarriedEvents = ({ id }) =>
   archiveEvents({ db, now: Date.now() + 14 * DAY }, id);
 
-export async function carryAndArchive(batch) {
+export async function carryAndArchiveEvents(batch) {
   await carry(batch);
   await archiveCarriedEvents(batch);
 }
