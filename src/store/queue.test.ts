@@ -96,6 +96,32 @@ test.each([0, 1, 2, 3, 4])(
   },
 );
 
+test('an answer survives a kill 50 ms later', async () => {
+  const { phone, household } = await signedIn();
+  startPractice(household);
+  await pass(5000);
+  answerFirst(household, 1);
+  await pass(50);
+
+  const { run } = stateOf(await phone.launch()).drill;
+  expect(run.answers[0].given).toBe(run.questions[0].answer);
+});
+
+test('a run is not resumed if its attempt is already queued', async () => {
+  const { server, phone, household } = await signedIn();
+  server.become({ online: false });
+  startPractice(household);
+  await pass(5000);
+  const id = finish(household);
+  await pass(0);
+
+  const restarted = await phone.launch();
+  expect(stateOf(restarted)).toMatchObject({
+    uploads: [{ attempt: { id } }],
+    drill: { run: null },
+  });
+});
+
 test('with no room at all the child is told, and the attempt is sent from memory', async () => {
   const { server, phone, household } = await signedIn();
   phone.storageCapacity = 0;

@@ -16,6 +16,7 @@ import { assertUploadsPersisted, handIn } from '../queue';
 import type { AppThunk, RootState } from '../store';
 import { questionsOf } from './downloads';
 import { rerunFinished } from './results';
+import { selectUploads } from './uploads';
 
 const initialState: { run: Run | null } = { run: null };
 
@@ -78,7 +79,11 @@ export const reopenDrill =
   (): AppThunk =>
   (dispatch, getState, { services }) => {
     const { run } = getState().drill;
-    if (run) dispatch(save(reopen(run, momentOf(services))));
+    if (!run) return;
+    // The app can be killed after the attempt is stored but before the run is stored as finished.
+    const isQueued = selectUploads(getState()).some(({ attempt }) => attempt.id === run.id);
+    if (isQueued) dispatch(runPutAway(run.id));
+    else dispatch(save(reopen(run, momentOf(services))));
   };
 
 /** A drill already under way is handed in as it stands. */
