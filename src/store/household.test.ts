@@ -21,6 +21,7 @@ const keysOf = (phone, uid) =>
 
 test('started offline, the stored tasks are there and ready, and stay', async () => {
   const { server, phone } = await signedIn('riya', { documents: taskDocuments('a') });
+  await pass(2000);
   server.become({ online: false });
   const reopened = await phone.launch();
   await pass(10_000);

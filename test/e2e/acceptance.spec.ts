@@ -65,6 +65,7 @@ test('acceptance 2: a student joins with the code', async ({ deviceOf, newDevice
   const { teacher, batch } = await classOf();
   const [desk, page] = await Promise.all([deviceOf(teacher), newDevice()]);
   await openBatch(desk, batch.name);
+  await expect(desk.getByTestId('join-code')).toHaveText(/^\w{6}$/);
   const code = await desk.getByTestId('join-code').innerText();
 
   await press(page, 'Join with a batch code');

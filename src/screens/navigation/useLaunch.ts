@@ -13,11 +13,13 @@ const useRootModule = createLazyModuleHook(() => import('./Root'));
 export function useLaunch(services: Services) {
   const [{ deferredServices, connectAfterPaint }] = useState(() => deferConnections(services));
   const [openResult, setOpenResult] = useState<Household | Failure>();
-  const rootModule = useRootModule();
 
   useEffect(() => {
     if (!openResult) void openHousehold(deferredServices).catch(asFailure).then(setOpenResult);
   }, [openResult, deferredServices]);
+
+  // On a phone, `import()` evaluates synchronously, so the effect above must start its I/O first.
+  const rootModule = useRootModule();
 
   useEffect(() => {
     if (openResult && rootModule.loadedModule) connectAfterPaint();

@@ -22,9 +22,9 @@ function signInWithResults(recentResults) {
 }
 
 describe('with recentResults in the user document', () => {
-  test('a task has its outcome', async () => {
-    const { household } = await signInWithResults([result]);
-    expect(selectHomework(stateOf(household))).toMatchObject([{ outcome: best }]);
+  test('a task has its outcome from that field', async () => {
+    const { household } = await signInWithResults([{ ...result, best: { ...best, correct: 9 } }]);
+    expect(selectHomework(stateOf(household))).toMatchObject([{ outcome: { correct: 9 } }]);
   });
 
   test('results are not queried', async () => {
@@ -41,6 +41,7 @@ describe('without recentResults in the user document', () => {
 
   test('the outcome survives an offline restart', async () => {
     const { server, phone } = await signInWithResults(undefined);
+    await pass(2000);
     server.become({ online: false });
     const restarted = await phone.launch();
     expect(selectHomework(stateOf(restarted))).toMatchObject([{ outcome: best }]);

@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { failedWith } from '../../api/failure';
+import { commonReads } from '../../api/reads/common';
 import { homeReads } from '../../api/reads/home';
 import {
   isSetFor,
@@ -95,8 +96,9 @@ export const selectHomework = createSelector(
   },
 );
 
+/** Includes the user document, because it holds `recentResults`. */
 export const selectHomeworkReads = createSelector(selectStudent, (student) =>
-  student ? getHomeworkReads(student, ANY_TIME) : [],
+  student ? [commonReads.user(student.id), ...getHomeworkReads(student, ANY_TIME)] : [],
 );
 
 /** Whether the homework is the server's word as of now, so that what it lacks is really gone. */
