@@ -83,8 +83,10 @@ function Ranking({
   noPoints,
   underPodium,
 }: RankingProps & { rows: BoardRow[] }) {
+  const { height, isTablet } = useLayout();
+  const rowsPerColumn = Math.ceil((height - MIN_CHROME_HEIGHT) / MIN_ROW_HEIGHT);
+  const visibleRowCount = isTablet ? PODIUM + rowsPerColumn : rowsPerColumn;
   // The rows below the window follow in a background render.
-  const visibleRowCount = Math.ceil((useLayout().height - MIN_CHROME_HEIGHT) / MIN_ROW_HEIGHT);
   const rowLimit = useDeferredValue(Infinity, Math.max(PODIUM, visibleRowCount));
   const ranked = rows.map(({ studentId, accuracy, ...row }): Performer => ({
     ...row,

@@ -52,6 +52,7 @@ function BatchAnalytics({ batch, batches, navigation }: Props) {
   const register = useRegister(batch, range);
   const refresh = useAction(register.retry);
   const [exporting, setExporting] = useState(false);
+  const isReportAvailable = register.status === 'loading' || shownData(register) !== undefined;
 
   return (
     <Page title="Analytics" onRefresh={refresh.run} refreshing={refresh.busy}>
@@ -91,9 +92,11 @@ function BatchAnalytics({ batch, batches, navigation }: Props) {
             {(data) => <Report key={batch.id} register={data} />}
           </Loadable>
           {/* Outside `Loadable`, so that a change of range neither remounts nor refetches it. */}
-          <Deferred>
-            <BatchMastery batchId={batch.id} />
-          </Deferred>
+          {isReportAvailable && (
+            <Deferred>
+              <BatchMastery batchId={batch.id} />
+            </Deferred>
+          )}
         </>
       )}
       {exporting && (
