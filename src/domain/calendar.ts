@@ -5,27 +5,27 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-const keyOfUtc = (at: Millis): DayKey => new Date(at).toISOString().slice(0, 10);
-const utcMidnight = (day: DayKey): Millis => Date.parse(`${day}T00:00:00Z`);
+export const getUtcDay = (at: Millis): DayKey => new Date(at).toISOString().slice(0, 10);
+export const getUtcMidnight = (day: DayKey): Millis => Date.parse(`${day}T00:00:00Z`);
 
 export function dayOf(at: Millis, zone: Zone): DayKey {
   const offset = zone.offsets.findLast(({ from }) => from <= at) ?? zone.offsets[0];
-  return keyOfUtc(at + (offset?.minutes ?? 0) * MINUTE);
+  return getUtcDay(at + (offset?.minutes ?? 0) * MINUTE);
 }
 
 export function addDays(day: DayKey, days: number): DayKey {
-  return keyOfUtc(utcMidnight(day) + days * DAY);
+  return getUtcDay(getUtcMidnight(day) + days * DAY);
 }
 
 export function daysBetween(from: DayKey, to: DayKey): number {
   // Streaks call this for every active day, so avoid `Date.parse` within a month.
   if (monthOf(from) === monthOf(to)) return Number(to.slice(8)) - Number(from.slice(8));
-  return (utcMidnight(to) - utcMidnight(from)) / DAY;
+  return (getUtcMidnight(to) - getUtcMidnight(from)) / DAY;
 }
 
 /** Monday is 0. */
 export function weekdayOf(day: DayKey): number {
-  return (new Date(utcMidnight(day)).getUTCDay() + 6) % 7;
+  return (new Date(getUtcMidnight(day)).getUTCDay() + 6) % 7;
 }
 
 export function weekOf(day: DayKey): WeekKey {

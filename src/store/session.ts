@@ -49,7 +49,7 @@ type Setting = Pick<Tools, 'uid' | 'services' | 'vault' | 'backend' | 'onStorage
 
 export async function openSession(setting: Setting): Promise<Session> {
   const { uid, services, onStorageTrouble } = setting;
-  const userRead = { ...commonReads.user(uid), store: 'never' as const };
+  const userRead = commonReads.user(uid);
   let closed = false;
   let attended = false;
   let clockReadAt = -Infinity;

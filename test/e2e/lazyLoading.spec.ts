@@ -1,12 +1,9 @@
-import { buildersFor } from '../../dev/builders';
-import { auth, db } from '../support/backend';
+import { make } from '../functions/support/school';
 import { expect, test } from '../support/browser/fixtures';
 import { press } from '../support/browser/phone';
 
-const builders = buildersFor({ db, auth });
-
 test("a failed download of the teacher's screens can be retried", async ({ deviceOf }) => {
-  const page = await deviceOf(await builders.teacher());
+  const page = await deviceOf(await make.teacher());
   await page.route(/TeacherNavigator.*\.js/, (route) => route.abort('internetdisconnected'));
   await page.reload();
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
@@ -17,7 +14,7 @@ test("a failed download of the teacher's screens can be retried", async ({ devic
 });
 
 test('a failed download of the first screens can be retried', async ({ deviceOf }) => {
-  const page = await deviceOf(await builders.teacher());
+  const page = await deviceOf(await make.teacher());
   await page.route(/Root-.*\.js/, (route) => route.abort('internetdisconnected'));
   await page.reload();
   await expect(page.getByText('Part of the app did not download.')).toBeVisible();

@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/firestore';
 
-import { DAY, weekOf } from '../../../src/domain/calendar';
+import { DAY, getUtcDay, getUtcMidnight, weekOf } from '../../../src/domain/calendar';
 import type { PointArchive, PointEvent } from '../../../src/domain/model/score';
 import type { Millis } from '../../../src/domain/model/time';
 import { isAfter } from '../../../src/domain/scoring/board';
@@ -16,8 +16,8 @@ export type IdentifiedEvent = PointEvent & { id: string };
 
 /** The cutoff advances once a week, so that an archive is usually written only once. */
 function getCutoff(now: Millis): Timestamp {
-  const utcDay = new Date(now - MIN_EVENT_AGE).toISOString().slice(0, 10);
-  return Timestamp.fromDate(new Date(weekOf(utcDay)));
+  const weekStart = weekOf(getUtcDay(now - MIN_EVENT_AGE));
+  return Timestamp.fromMillis(getUtcMidnight(weekStart));
 }
 
 export function unpackArchive({ events, ...sharedFields }: PointArchive): IdentifiedEvent[] {

@@ -1,6 +1,6 @@
 import { Timestamp, type Firestore } from 'firebase-admin/firestore';
 
-import { DAY, dayOf, MINUTE } from '../../../src/domain/calendar';
+import { DAY, getUtcDay, MINUTE } from '../../../src/domain/calendar';
 import type { CarriedBoard } from '../../../src/domain/model/score';
 import type { Millis } from '../../../src/domain/model/time';
 import { addEvents, isAfter } from '../../../src/domain/scoring/board';
@@ -26,7 +26,7 @@ export function withoutOldWeeks(
   totals: CarriedBoard['totals'],
   now: Millis,
 ): CarriedBoard['totals'] {
-  const oldest = dayOf(now - WEEKS_KEPT_FOR, { name: 'UTC', offsets: [] });
+  const oldest = getUtcDay(now - WEEKS_KEPT_FOR);
   return Object.fromEntries(
     Object.entries(totals).map(([studentId, { allTime, weeks }]) => {
       const recent = Object.entries(weeks).filter(([week]) => week >= oldest);

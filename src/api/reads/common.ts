@@ -6,7 +6,8 @@ import type { User } from '../../domain/model/user';
 import { documentRead, queryRead } from './read';
 
 export const commonReads = {
-  user: (uid: string) => documentRead<User>({ path: `users/${uid}` }),
+  /** Not stored with the reads, because the `account` slice persists it. */
+  user: (uid: string) => documentRead<User>({ path: `users/${uid}`, store: 'never' }),
 
   batch: (batchId: string) =>
     documentRead<Batch>({ path: `batches/${batchId}`, batchId, store: 'first' }),

@@ -32,6 +32,7 @@ export const linesOf = (months: readonly StudentMonth[]): AttemptLine[] =>
 
 export const linesIn = (lines: readonly AttemptLine[], range: DayRange) => during(lines, range);
 
+/** One pass with no intermediate arrays, because `gainOf` calls it for every line of a year. */
 export function figuresOf(lines: readonly AttemptLine[]): AttemptFigures {
   let accuracySum = 0;
   let scoredCount = 0;

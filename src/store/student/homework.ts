@@ -23,7 +23,9 @@ import type { AppThunk, RootState } from '../store';
 const taskListsOf = ({ id, batchIds }: Student, dueFrom: Millis) =>
   [...batchIds, undefined].map((batchId) => homeReads.tasks(id, batchId, dueFrom));
 
+/** Includes the user document, because it holds `recentResults`. */
 export const getHomeworkReads = (student: Student, dueFrom: Millis) => [
+  commonReads.user(student.id),
   ...taskListsOf(student, dueFrom),
   ...(student.recentResults ? [] : [homeReads.ownResults(student.id, dueFrom)]),
 ];
@@ -96,9 +98,8 @@ export const selectHomework = createSelector(
   },
 );
 
-/** Includes the user document, because it holds `recentResults`. */
 export const selectHomeworkReads = createSelector(selectStudent, (student) =>
-  student ? [commonReads.user(student.id), ...getHomeworkReads(student, ANY_TIME)] : [],
+  student ? getHomeworkReads(student, ANY_TIME) : [],
 );
 
 /** Whether the homework is the server's word as of now, so that what it lacks is really gone. */
