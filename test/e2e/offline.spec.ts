@@ -92,12 +92,14 @@ test('a killed test resumes by the wall clock, and is submitted once when its ti
   const { clock } = first.context();
   await startTest(first, TITLE);
   await answerSums(first, 4);
-  const secondsLeft = async (page) =>
-    Number((await page.getByRole('timer').innerText()).split(':')[1]);
-  const startedAt = Date.now() - (60 - (await secondsLeft(first))) * SECOND;
+  async function readRemainingSeconds(page) {
+    const [minutes, seconds] = (await page.getByRole('timer').innerText()).match(/\d+/g);
+    return 60 * Number(minutes) + Number(seconds);
+  }
+  const startedAt = Date.now() - (60 - (await readRemainingSeconds(first))) * SECOND;
   const moveTo = (second) => clock.setSystemTime(startedAt + second * SECOND);
   await moveTo(20);
-  await expect.poll(() => secondsLeft(first)).toBeLessThan(40);
+  await expect.poll(() => readRemainingSeconds(first)).toBeLessThan(40);
 
   // The first reading is the one that counts, however long this test takes to look.
   await first.context().addInitScript(() => {
